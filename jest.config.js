@@ -1,0 +1,39 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'uuid',
+  'd3-',
+  'internmap',
+  'make-plural',
+];
+
+function createProject(platform, testMatch) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/setup.ts'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+const ACCEPTANCE_TESTS = '<rootDir>/tests/**/*.test.tsx';
+const UNIT_TESTS = '<rootDir>/src/**/*.test.ts';
+
+module.exports = {
+  // The first render of the router in a worker compiles every screen.
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', [ACCEPTANCE_TESTS, UNIT_TESTS]),
+    createProject('android', [ACCEPTANCE_TESTS, UNIT_TESTS]),
+  ],
+};

@@ -8,3 +8,13 @@ export const PRESSURE_RANGE: Range = { minimum: 50, maximum: 110 };
 
 /** °C. The validity range of the Hyland–Wexler equations. */
 export const SATURATION_RANGE: Range = { minimum: -100, maximum: 200 };
+
+export const MAX_LABEL_LENGTH = 40;
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_NUMBER_TEXT_LENGTH = 24;
+export const MAX_STEP_COUNT = 20;
+
+/** Android cannot read back an AsyncStorage value above about 2 MB. */
+export const MAX_COLLECTION_BYTES = 1_500_000;
+export const MAX_PROJECT_FILE_BYTES = 5_000_000;

@@ -19,3 +19,11 @@ export const MOIST_AIR = {
 } as const;
 
 export const STANDARD_PRESSURE_KPA = 101.325;
+
+/** kg/m³ */
+export const STANDARD_AIR_DENSITY = 1.204;
+
+/** kJ/kg. Saturated steam at 100 °C. */
+export const STEAM_ENTHALPY = 2676;
+
+export const SECONDS_PER_HOUR = 3600;

@@ -138,3 +138,8 @@ export function createStateInput(
 ): StateInput {
   return { inputPair: [firstKey, secondKey], inputValues: [firstValue, secondValue] };
 }
+
+/** The pair in which a computed state is stored. */
+export function createHumidityRatioInput({ tdb, w }: { tdb: number; w: number }): StateInput {
+  return createStateInput('tdb', tdb, 'w', w);
+}

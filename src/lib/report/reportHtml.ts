@@ -1,0 +1,132 @@
+import { APP_NAME } from '../../constants/app';
+import { COLORS } from '../../constants/theme';
+import { getHumidityConventionLabel } from '../i18n/airText';
+import { describeSolveError } from '../i18n/errorMessages';
+import type { Formatter } from '../i18n/formatter';
+import { PARAM_KEYS, type AirProperties, type ParamKey } from '../psychrometrics/types';
+import type { SolvedState } from '../records/solvedStates';
+import {
+  formatFigure,
+  formatHeadline,
+  type Environment,
+  type Figure,
+  type ResultSummary,
+} from '../results/summary';
+import type { PageFormat } from '../services';
+import { PARAM_QUANTITIES } from '../units/conversion';
+import { renderChartSvg } from './chartSvg';
+import { createMarkup, type Markup } from './markup';
+import { buildReportChart } from './reportChart';
+import type { DescribedResult, ReportData, ReportFact } from './reportData';
+import { createReportStyles } from './reportStyles';
+
+const CHART_SIZE = { width: 700, height: 470 };
+
+function renderFacts(facts: ReportFact[], className = ''): Markup {
+  return createMarkup`<dl class="${className}">${facts.map(({ label, text }) => createMarkup`<div><dt>${label}</dt><dd>${text}</dd></div>`)}</dl>`;
+}
+
+function renderFigures(figures: Figure[], formatter: Formatter, className?: string): Markup {
+  return renderFacts(
+    figures.map((figure) => ({ label: figure.label, text: formatFigure(figure, formatter) })),
+    className,
+  );
+}
+
+function renderNotes(notes: string[]): Markup[] {
+  return notes.filter((note) => note !== '').map((note) => createMarkup`<p>${note}</p>`);
+}
+
+function renderPropertyCells(
+  air: AirProperties,
+  enteredKeys: ParamKey[],
+  formatter: Formatter,
+): Markup {
+  // Formatted numbers contain no markup; skipping the escape halves the time of a long table.
+  const cells = PARAM_KEYS.map(
+    (key) =>
+      `<td${enteredKeys.includes(key) ? ' class="entered"' : ''}>${formatter.formatValue(PARAM_QUANTITIES[key], air[key])}</td>`,
+  );
+  return { markup: cells.join('') };
+}
+
+function renderAirTable(rows: Markup[], { translate, units }: Formatter): Markup {
+  const headers = PARAM_KEYS.map(
+    (key) =>
+      createMarkup`<th>${translate(`property.${key}`)}<br>${units[PARAM_QUANTITIES[key]].symbol}</th>`,
+  );
+  return createMarkup`<table><thead><tr><th></th>${headers}</tr></thead><tbody>${rows}</tbody></table>`;
+}
+
+function renderStateRow(
+  { number, label, note, air, error, input }: SolvedState,
+  formatter: Formatter,
+): Markup {
+  const cells = air
+    ? renderPropertyCells(air, input.inputPair, formatter)
+    : createMarkup`<td colspan="${PARAM_KEYS.length}">${formatter.translate('saved.noSolution')}. ${error && describeSolveError(error, formatter)}</td>`;
+  return createMarkup`<tr><td><span class="number">${number}</span>${label}${note !== '' && createMarkup`<small>${note}</small>`}</td>${cells}</tr>`;
+}
+
+function renderSummary(summary: ResultSummary, formatter: Formatter): Markup {
+  return createMarkup`<p class="headline">${formatHeadline(summary, formatter)}</p>
+${renderFigures(summary.figures, formatter)}${renderNotes([...summary.notes, summary.source ?? ''])}${renderFigures(summary.inputs, formatter, 'inputs')}`;
+}
+
+function renderResult(
+  { label, note, inputs, summary }: DescribedResult,
+  formatter: Formatter,
+): Markup {
+  const { translate } = formatter;
+  const airRows = (summary?.airStates ?? []).map(
+    (state) =>
+      createMarkup`<tr><td>${state.label}</td>${renderPropertyCells(state.air, state.enteredKeys, formatter)}</tr>`,
+  );
+  const steps = (summary?.sections ?? []).map(
+    (step) =>
+      createMarkup`<div class="block step"><h4>${step.title}</h4>${renderFigures(step.inputs, formatter, 'inputs')}${renderFigures(step.figures, formatter)}${renderNotes(step.notes)}</div>`,
+  );
+  return createMarkup`<section class="result"><div class="block">
+<div class="title"><h3>${label} <small>${translate(`tool.${inputs.kind}`)}</small></h3>${summary?.badge && createMarkup`<span class="badge">${summary.badge.text}</span>`}</div>
+${renderNotes([note])}${summary ? renderSummary(summary, formatter) : renderNotes([translate('saved.unavailable')])}
+${airRows.length > 0 && renderAirTable(airRows, formatter)}</div>${steps}</section>`;
+}
+
+/** Explains the underline and, if any state is below freezing, the humidity convention. */
+function listLegendNotes(
+  { states, results }: ReportData,
+  { context, formatter }: Environment,
+): string[] {
+  const allAir = [...states, ...results.flatMap(({ summary }) => summary?.airStates ?? [])].flatMap(
+    ({ air }) => air ?? [],
+  );
+  const convention = getHumidityConventionLabel(context.method, formatter);
+  return [
+    ...(allAir.length > 0 ? [formatter.translate('report.enteredLegend')] : []),
+    ...(allAir.some(({ tdb }) => tdb < 0)
+      ? [formatter.translate('report.freezingLegend', { convention })]
+      : []),
+  ];
+}
+
+/** A self-contained document: no script, and nothing to load. */
+export function renderReportHtml(
+  data: ReportData,
+  page: PageFormat,
+  environment: Environment,
+): string {
+  const { formatter } = environment;
+  const { translate } = formatter;
+  const chart = buildReportChart(data, CHART_SIZE, COLORS.light, environment);
+  const stateRows = data.states.map((state) => renderStateRow(state, formatter));
+  return createMarkup`<!DOCTYPE html><html lang="${formatter.language}"><head><meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>${data.title}</title><style>${createReportStyles(page)}</style></head><body>
+<header><div class="brand">${APP_NAME}</div><h1>${data.title}</h1>${renderFacts(data.headerFacts)}</header>
+${chart && renderChartSvg(chart)}
+${stateRows.length > 0 && createMarkup`<h2>${translate('saved.states')}</h2>${renderAirTable(stateRows, formatter)}`}
+${data.results.map((result) => renderResult(result, formatter))}
+<footer><small>${listLegendNotes(data, environment).join(' ')}</small>${renderFacts(data.basisFacts)}</footer>
+</body></html>`.markup;
+}

@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+import { COLORS, type Colors } from '../constants/theme';
+
+export const ColorsContext = createContext<Colors>(COLORS.light);
+
+export function useColors(): Colors {
+  return useContext(ColorsContext);
+}

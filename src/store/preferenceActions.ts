@@ -1,0 +1,50 @@
+import type { TranslationKey } from '../constants/translations';
+import type { ChartLayer } from '../lib/chart/types';
+import type { Settings } from '../lib/storage/recordSchemas';
+import { screenInputsSchema, type ScreenInputs } from '../lib/storage/toolSchemas';
+import type { Draft } from '../lib/units/draft';
+import type { StateDraft } from '../lib/units/stateDraft';
+import { selectSettings } from './selectors';
+import type { ActionContext, ReportHeading } from './state';
+
+export type PreferenceActions = {
+  updateSettings: (changes: Partial<Settings>) => void;
+  setChartLayer: (layer: ChartLayer, isVisible: boolean) => void;
+  /** Keeps `draft` until the app closes and, if it is valid, across restarts. */
+  setDraft: (draft: Draft<ScreenInputs>) => void;
+  setCalculatorInput: (air: StateDraft) => void;
+  setReportHeading: (reportHeading: ReportHeading) => void;
+  setNotice: (notice: TranslationKey | null) => void;
+};
+
+export function createPreferenceActions({
+  getState,
+  setState,
+  commit,
+}: ActionContext): PreferenceActions {
+  function updateSettings(changes: Partial<Settings>): void {
+    commit({ settings: [{ ...selectSettings(getState()), ...changes }] });
+  }
+
+  function setDraft(draft: Draft<ScreenInputs>): void {
+    const { drafts, collections } = getState();
+    setState({ drafts: { ...drafts, [draft.kind]: draft } });
+    const inputs = screenInputsSchema.safeParse(draft).data;
+    if (inputs)
+      commit({
+        lastInputs: [...collections.lastInputs.filter(({ kind }) => kind !== inputs.kind), inputs],
+      });
+  }
+
+  return {
+    updateSettings,
+    setChartLayer(layer, isVisible) {
+      const otherLayers = selectSettings(getState()).chartLayers.filter((other) => other !== layer);
+      updateSettings({ chartLayers: isVisible ? [...otherLayers, layer] : otherLayers });
+    },
+    setDraft,
+    setCalculatorInput: (air) => setDraft({ kind: 'calculator', air }),
+    setReportHeading: (reportHeading) => setState({ reportHeading }),
+    setNotice: (notice) => setState({ notice }),
+  };
+}

@@ -1,0 +1,1 @@
+export { WorkedStepsScreen as default } from '../../src/components/calculator/WorkedStepsScreen';

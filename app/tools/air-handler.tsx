@@ -1,0 +1,1 @@
+export { AirHandlerScreen as default } from '../../src/components/airHandler/AirHandlerScreen';

@@ -1,0 +1,1 @@
+export { CoilScreen as default } from '../../src/components/tools/CoilScreen';

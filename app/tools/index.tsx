@@ -1,0 +1,1 @@
+export { ToolListScreen as default } from '../../src/components/tools/ToolListScreen';

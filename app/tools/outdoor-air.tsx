@@ -1,0 +1,1 @@
+export { OutdoorAirScreen as default } from '../../src/components/tools/OutdoorAirScreen';

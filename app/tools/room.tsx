@@ -1,0 +1,1 @@
+export { RoomCheckScreen as default } from '../../src/components/room/RoomCheckScreen';

@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { MAX_STEP_COUNT } from '../../constants/limits';
+import { STANDARD_AIR_DENSITY } from '../../constants/physics';
+import { useFormatter } from '../../hooks/useAppStore';
+import { useTool } from '../../hooks/useTool';
+import { runDraftChain } from '../../lib/results/airHandlerChain';
+import { TEMPLATE_NAMES, createTemplate } from '../../lib/results/airHandlerTemplates';
+import { createChainChart } from '../../lib/results/describeAirHandler';
+import { MiniChart } from '../chart/MiniChart';
+import { Button, ButtonRow } from '../controls/Button';
+import { FormCard, RowCard, SectionTitle } from '../controls/Card';
+import { IconTile } from '../controls/IconTile';
+import { ListRow } from '../controls/ListRow';
+import { Message } from '../controls/Message';
+import { SegmentedControl } from '../controls/SegmentedControl';
+import { AirflowField } from '../fields/AirflowField';
+import { StateSourceCard } from '../fields/StateSourceField';
+import { ToolScreen } from '../tools/ToolScreen';
+import { StepCard } from './StepCard';
+import { useStepMenus } from './useStepMenus';
+
+const TEMPLATE_ICONS = { summer: 'white-balance-sunny', winter: 'snowflake' } as const;
+
+export function AirHandlerScreen(): ReactElement {
+  const { translate, formatQuantity } = useFormatter();
+  const tool = useTool('airHandler');
+  const { draft, updateDraft, environment } = tool;
+  const { steps } = draft;
+  const menus = useStepMenus(tool);
+  const runs = runDraftChain(draft, environment);
+  const isEmpty = steps.length === 0;
+
+  return (
+    <ToolScreen
+      tool={isEmpty ? { ...tool, summary: null } : tool}
+      chart={!isEmpty && <MiniChart content={createChainChart(runs)} height={200} />}
+    >
+      {isEmpty && <SectionTitle>{translate('airHandler.templates')}</SectionTitle>}
+      {isEmpty && (
+        <RowCard>
+          {TEMPLATE_NAMES.map((name) => (
+            <ListRow
+              key={name}
+              title={translate(`airHandler.${name}`)}
+              leading={<IconTile name={TEMPLATE_ICONS[name]} />}
+              hasChevron
+              onPress={() => updateDraft(createTemplate(name))}
+            />
+          ))}
+        </RowCard>
+      )}
+      <StateSourceCard
+        name="startingAir"
+        label={translate('air.starting')}
+        source={draft.startingAir}
+        onChange={updateDraft}
+      />
+      <FormCard>
+        <AirflowField
+          fields={[
+            {
+              label: translate('air.supplyAirflow'),
+              value: draft.airflow,
+              onChange: (airflow) => updateDraft({ airflow }),
+            },
+          ]}
+        />
+        <SegmentedControl
+          label={translate('air.measuredAt')}
+          values={['standard', 'entering']}
+          value={draft.airflowBasis}
+          getLabel={(basis) =>
+            basis === 'standard'
+              ? `${translate('air.standard')} (${formatQuantity('density', STANDARD_AIR_DENSITY)})`
+              : translate('airHandler.actualVolume')
+          }
+          onChange={(airflowBasis) => updateDraft({ airflowBasis })}
+        />
+      </FormCard>
+      {steps.map((step, index) => {
+        const output = runs[index]?.output;
+        return (
+          <StepCard
+            key={step.id}
+            step={step}
+            number={index + 1}
+            run={runs[index]}
+            onChange={(changed) =>
+              updateDraft({ steps: steps.map((other) => (other === step ? changed : other)) })
+            }
+            onOpenMenu={() => menus.openStepMenu(index, output?.ok ? output.leavingAir : null)}
+          />
+        );
+      })}
+      {!menus.canAddStep && (
+        <Message text={translate('airHandler.stepLimit', { maximum: MAX_STEP_COUNT })} />
+      )}
+      <ButtonRow>
+        <Button
+          label={translate('airHandler.addStep')}
+          icon="plus"
+          variant="tonal"
+          isDisabled={!menus.canAddStep}
+          onPress={menus.openAddMenu}
+        />
+        {!isEmpty && (
+          <Button
+            label={translate('airHandler.startOver')}
+            variant="plain"
+            onPress={menus.confirmClear}
+          />
+        )}
+      </ButtonRow>
+    </ToolScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+import { SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { useColors } from '../../hooks/useColors';
+import type { IconName } from './Icon';
+
+const MODES = {
+  primary: 'contained',
+  tonal: 'contained-tonal',
+  plain: 'text',
+  destructive: 'contained',
+} as const;
+
+export type ButtonProps = {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  variant?: keyof typeof MODES;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+};
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'primary',
+  isDisabled,
+  isBusy,
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  return (
+    <PaperButton
+      mode={MODES[variant]}
+      icon={icon}
+      onPress={onPress}
+      disabled={isDisabled || isBusy}
+      loading={isBusy}
+      accessibilityLabel={label}
+      buttonColor={variant === 'destructive' ? colors.increase : undefined}
+      maxFontSizeMultiplier={1.4}
+      compact
+      style={styles.button}
+      contentStyle={styles.content}
+      labelStyle={styles.label}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+/** Buttons side by side, or stacked where their labels do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children).map((child, index) => (
+        <View key={index} style={styles.cell}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: 24 },
+  content: { minHeight: 48, paddingHorizontal: SPACING.sm },
+  label: TYPOGRAPHY.strong,
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.sm },
+  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS } from '../../constants/theme';
+import { useActions, useAppState, useFormatter } from '../../hooks/useAppStore';
+
+const MIN_DURATION_MS = 2500;
+const DURATION_PER_CHARACTER_MS = 60;
+
+/** Appears at the top, where neither the keyboard nor a sheet covers it. */
+export function NoticeBar(): ReactNode {
+  const notice = useAppState((state) => state.notice);
+  const { setNotice } = useActions();
+  const { translate } = useFormatter();
+  const insets = useSafeAreaInsets();
+  if (!notice) return null;
+
+  const text = translate(notice);
+  return (
+    <Snackbar
+      key={notice}
+      visible
+      duration={MIN_DURATION_MS + text.length * DURATION_PER_CHARACTER_MS}
+      onDismiss={() => setNotice(null)}
+      wrapperStyle={{ top: insets.top }}
+      style={styles.bar}
+    >
+      {text}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { borderRadius: RADIUS.field } });

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useFormatter } from '../../hooks/useAppStore';
+import type { Tool } from '../../hooks/useTool';
+import { AIRFLOW_BASES } from '../../lib/processes/load';
+import { PROCESS_ROLES, getAirflowBasisLabel } from '../../lib/results/describeLoad';
+import { FormCard } from '../controls/Card';
+import { SegmentedControl } from '../controls/SegmentedControl';
+import { Text } from '../controls/Text';
+import { AirflowField } from '../fields/AirflowField';
+import { StateSourceCard } from '../fields/StateSourceField';
+
+/** The inputs that Load and Coil share: two states, the airflow, and where it was measured. */
+export function ProcessFields({
+  tool,
+  children,
+}: {
+  tool: Tool<'load'> | Tool<'coil'>;
+  children?: ReactNode;
+}): ReactElement {
+  const formatter = useFormatter();
+  const { translate } = formatter;
+  const { draft, updateDraft } = tool;
+  const roles = PROCESS_ROLES[draft.kind];
+  return (
+    <>
+      <StateSourceCard
+        name="enteringAir"
+        label={translate(roles.entering)}
+        source={draft.enteringAir}
+        onChange={updateDraft}
+      />
+      <StateSourceCard
+        name="leavingAir"
+        label={translate(roles.leaving)}
+        source={draft.leavingAir}
+        onChange={updateDraft}
+      />
+      <FormCard>
+        <AirflowField
+          fields={[
+            {
+              label: translate('air.airflow'),
+              value: draft.airflow,
+              onChange: (airflow) => updateDraft({ airflow }),
+            },
+          ]}
+        />
+        <Text variant="caption" color="onSurfaceVariant" aria-hidden>
+          {translate('air.measuredAt')}
+        </Text>
+        <SegmentedControl
+          label={translate('air.measuredAt')}
+          values={AIRFLOW_BASES}
+          value={draft.airflowBasis}
+          getLabel={(airflowBasis) =>
+            getAirflowBasisLabel({ kind: draft.kind, airflowBasis }, formatter)
+          }
+          onChange={(airflowBasis) => updateDraft({ airflowBasis })}
+        />
+        {children}
+      </FormCard>
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+import { v4 as createId } from 'uuid';
+import { UNIT_PRESETS } from '../../src/constants/units';
+import { getPressureAtAltitude } from '../../src/lib/psychrometrics/equations';
+import { createStateInput } from '../../src/lib/psychrometrics/solveAirState';
+import type { StateInput } from '../../src/lib/psychrometrics/types';
+import {
+  createDefaultInputs,
+  createDefaultProject,
+  createHumidityInput,
+} from '../../src/lib/records/defaults';
+import { createTemplate } from '../../src/lib/results/airHandlerTemplates';
+import type {
+  Collections,
+  Project,
+  SavedResult,
+  SavedState,
+} from '../../src/lib/storage/recordSchemas';
+import type { ToolInputs } from '../../src/lib/storage/toolSchemas';
+
+export type Sample = Partial<Collections>;
+
+function createRecord(
+  { id: projectId, createdAt }: Project,
+  label: string,
+  note = '',
+): Omit<SavedState, 'input'> {
+  return { id: createId(), projectId, createdAt, updatedAt: createdAt, label, note };
+}
+
+/** One project with a record of every kind, and an empty second project. */
+export function createOfficeSample(): Sample {
+  const project: Project = {
+    ...createDefaultProject(),
+    name: 'Office AHU',
+    client: 'Sample client',
+  };
+  const denver: Project = {
+    ...createDefaultProject(),
+    name: 'Denver RTU',
+    pressureKPa: getPressureAtAltitude(1609.344),
+    pressureSource: 'altitude',
+  };
+  const createState = (label: string, input: StateInput, note?: string): SavedState => ({
+    ...createRecord(project, label, note),
+    input,
+  });
+  const createResult = (label: string, inputs: ToolInputs): SavedResult => ({
+    ...createRecord(project, label),
+    inputs,
+  });
+
+  const outdoor = createState(
+    'Outdoor air',
+    createHumidityInput(35, 0.4),
+    'North side of the roof, in the shade, 14:10.',
+  );
+  const returned = createState('Return air, level 3', createHumidityInput(24, 0.5));
+  const entering = createState('Coil entering', createHumidityInput(27, 0.5));
+  const leaving = createState('Coil leaving', createHumidityInput(13, 0.95));
+  const defaults = createDefaultInputs(UNIT_PRESETS.si);
+  const envelope = {
+    tdb: { minimum: 16, maximum: 20 },
+    rh: { minimum: 0.35, maximum: 0.5 },
+    tdp: { minimum: null, maximum: null },
+  };
+  return {
+    projects: [project, denver],
+    states: [outdoor, returned, entering, leaving],
+    limitSets: [{ ...createRecord(project, 'Archive'), envelope }],
+    results: [
+      createResult('Cooling coil CC-1', {
+        ...defaults.coil,
+        enteringAir: { stateId: entering.id },
+        leavingAir: { stateId: leaving.id },
+        ratedCapacity: 35,
+      }),
+      createResult('Level 3 load', { ...defaults.load, enteringAir: { stateId: returned.id } }),
+      createResult('Mixing box', {
+        ...defaults.mix,
+        outdoorAir: { stateId: outdoor.id },
+        returnAir: { stateId: returned.id },
+      }),
+      createResult('Minimum damper position', { ...defaults.outdoorAir, supplyAirflow: 5000 }),
+      createResult('Open-plan comfort', { ...defaults.roomCheck, air: { stateId: returned.id } }),
+    ],
+  };
+}
+
+/** The office project with an air handler, and a state that has no solution at its pressure. */
+export function createWinterSample(): Sample {
+  const office = createOfficeSample();
+  const [project = createDefaultProject()] = office.projects ?? [];
+  const airHandler = {
+    ...createDefaultInputs(UNIT_PRESETS.si).airHandler,
+    ...createTemplate('winter'),
+  };
+  return {
+    ...office,
+    states: [
+      ...(office.states ?? []),
+      {
+        ...createRecord(project, 'Read at another pressure'),
+        input: createStateInput('tdb', 25, 'v', 0.95),
+      },
+    ],
+    results: [
+      ...(office.results ?? []),
+      { ...createRecord(project, 'Winter design'), inputs: airHandler },
+    ],
+  };
+}
+
+/** `stateCount` states, spread evenly over ordinary conditions by two irrational strides. */
+export function createSurveySample(stateCount: number): Sample {
+  const project: Project = { ...createDefaultProject(), name: 'Building survey' };
+  const states = Array.from({ length: stateCount }, (_, index) => ({
+    ...createRecord(project, `Room ${101 + index}`),
+    input: createHumidityInput(
+      Math.round(120 + 240 * ((index * 0.7548777) % 1)) / 10,
+      Math.round(20 + 65 * ((index * 0.5698403) % 1)) / 100,
+    ),
+  }));
+  return { projects: [project], states };
+}

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { FileType, PickedFile, Services } from '../../src/lib/services';
 import { createSampleStorage } from '../samples/sampleStorage';
 import { ENTITLEMENT_MODES, createFakeEntitlement } from './entitlement';
+import { createDeviceLocale } from './fakeServices';
 import { createMemoryFiles } from './memoryFiles';
 
 /** The browser has no share sheet and prints no file, so it downloads the report's HTML. */
@@ -29,6 +30,8 @@ export function createPreviewServices(deviceServices: Services): Services {
   };
   return {
     ...deviceServices,
+    // A browser reports no measurement system.
+    deviceLocales: navigator.languages.map(createDeviceLocale),
     storage: sampleName
       ? createSampleStorage(sampleName, query.get('fault'))
       : deviceServices.storage,

@@ -22,9 +22,8 @@ export type Sample = Partial<Collections>;
 function createRecord(
   { id: projectId, createdAt }: Project,
   label: string,
-  note = '',
-): Omit<SavedState, 'input'> {
-  return { id: createId(), projectId, createdAt, updatedAt: createdAt, label, note };
+): Omit<SavedState, 'input' | 'note'> {
+  return { id: createId(), projectId, createdAt, updatedAt: createdAt, label };
 }
 
 /** One project with a record of every kind, and an empty second project. */
@@ -40,12 +39,14 @@ export function createOfficeSample(): Sample {
     pressureKPa: getPressureAtAltitude(1609.344),
     pressureSource: 'altitude',
   };
-  const createState = (label: string, input: StateInput, note?: string): SavedState => ({
-    ...createRecord(project, label, note),
+  const createState = (label: string, input: StateInput, note = ''): SavedState => ({
+    ...createRecord(project, label),
+    note,
     input,
   });
   const createResult = (label: string, inputs: ToolInputs): SavedResult => ({
     ...createRecord(project, label),
+    note: '',
     inputs,
   });
 
@@ -100,12 +101,13 @@ export function createWinterSample(): Sample {
       ...(office.states ?? []),
       {
         ...createRecord(project, 'Read at another pressure'),
+        note: '',
         input: createStateInput('tdb', 25, 'v', 0.95),
       },
     ],
     results: [
       ...(office.results ?? []),
-      { ...createRecord(project, 'Winter design'), inputs: airHandler },
+      { ...createRecord(project, 'Winter design'), note: '', inputs: airHandler },
     ],
   };
 }
@@ -115,6 +117,7 @@ export function createSurveySample(stateCount: number): Sample {
   const project: Project = { ...createDefaultProject(), name: 'Building survey' };
   const states = Array.from({ length: stateCount }, (_, index) => ({
     ...createRecord(project, `Room ${101 + index}`),
+    note: '',
     input: createHumidityInput(
       Math.round(120 + 240 * ((index * 0.7548777) % 1)) / 10,
       Math.round(20 + 65 * ((index * 0.5698403) % 1)) / 100,

@@ -1,5 +1,7 @@
 import { getStorageKey, serializeCollection } from '../../src/lib/storage/collection';
 import { COLLECTION_NAMES } from '../../src/lib/storage/recordSchemas';
+import { createAppStore, type AppStore } from '../../src/store/createAppStore';
+import { createFakeServices } from '../fakes/fakeServices';
 import { createMemoryStorage, type MemoryStorage } from '../fakes/memoryStorage';
 import {
   createOfficeSample,
@@ -45,4 +47,10 @@ export function createSampleStorage(sampleName: string, fault: string | null): M
       serializeCollection(sample.states ?? [], [{ label: 'Invalid record' }]),
     );
   return storage;
+}
+
+export async function openSampleStore(sample: Sample): Promise<AppStore> {
+  const store = createAppStore(createFakeServices({ storage: storeSample(sample) }));
+  await store.actions.hydrate();
+  return store;
 }

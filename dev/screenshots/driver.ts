@@ -39,7 +39,7 @@ export function createDriver(page: Page, translate: Translate): Driver {
       await field.fill(text);
     },
     async scrollBy(distance) {
-      await page.mouse.move(8, 300);
+      await page.mouse.move((page.viewportSize()?.width ?? 0) - 8, 300);
       await page.mouse.wheel(0, distance);
     },
   };

@@ -40,18 +40,17 @@ const ALL_LAYERS: Step[] = [
   'layer.comfortZone',
   'layer.dataCenterZone',
 ];
-const CLOSE_SHEET: Scene['act'] = ({ page, translate }) =>
-  page
-    .getByRole('button', { name: translate('common.close') })
-    .last()
-    .click();
 
 function closeSheetAfter({ url, act }: Scene): Scene {
   return {
     url,
     async act(driver) {
       await act?.(driver);
-      await CLOSE_SHEET?.(driver);
+      // The first control with this name is the backdrop.
+      await driver.page
+        .getByRole('button', { name: driver.translate('common.close') })
+        .last()
+        .click();
     },
   };
 }
@@ -104,6 +103,8 @@ export const SCENES = {
   'air-handler-frost': createScene(
     '/tools/air-handler',
     'airHandler.winter',
+    'common.actions',
+    'airHandler.moveDown',
     ['air.extract', 'property.rh', '22'],
     { scroll: 200 },
   ),

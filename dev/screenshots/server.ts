@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { EXPO_CLI_PATH, OFFLINE_ENVIRONMENT } from '../expo';
+
 const PORT = 8097;
 const START_TIMEOUT_MS = 120_000;
 
@@ -17,14 +19,9 @@ async function isServerReady(): Promise<boolean> {
 export async function startPreviewServer(): Promise<() => void> {
   const server = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', 'dev', '--localhost', '--port', String(PORT)],
+    [EXPO_CLI_PATH, 'start', 'dev', '--localhost', '--port', String(PORT)],
     {
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-      },
+      env: OFFLINE_ENVIRONMENT,
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );

@@ -48,7 +48,14 @@ export const VARIANTS: Variant[] = [
     locale: 'en-US',
     colorScheme: 'dark',
     viewport: PHONE,
-    scenes: [...MAIN_SCENES, 'chart-mollier', 'calculator-error', 'calculator-save', 'saved-empty'],
+    scenes: [
+      ...MAIN_SCENES,
+      'chart-mollier',
+      'calculator-error',
+      'calculator-save',
+      'saved-empty',
+      'chart-all-layers',
+    ],
   },
   {
     name: 'de-small',

@@ -3,6 +3,9 @@ export type Range = { minimum: number; maximum: number };
 /** °C */
 export const DRY_BULB_RANGE: Range = { minimum: -20, maximum: 90 };
 
+/** °C. Wider than the dry-bulb range, so that a point at a limit is not on the chart's border. */
+export const CHART_TEMPERATURE_RANGE: Range = { minimum: -23, maximum: 93 };
+
 /** kPa */
 export const PRESSURE_RANGE: Range = { minimum: 50, maximum: 110 };
 

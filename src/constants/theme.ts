@@ -77,5 +77,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = { field: 12, card: 16, sheet: 24, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
 
+/** A window narrower than this, at normal font size, gets the layouts for a small phone. */
+export const NARROW_WIDTH = 360;
+
 /** Screens at least this wide show two columns. */
 export const TABLET_WIDTH = 720;

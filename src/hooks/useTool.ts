@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { describeResult } from '../lib/results/describeResult';
+import { describeBlankResult, describeResult } from '../lib/results/describeResult';
 import type { Environment, ResultSummary } from '../lib/results/summary';
 import {
   toolInputsSchema,
@@ -14,10 +14,10 @@ import { useAppState, useAppStore } from './useAppStore';
 
 export type ToolEvaluation = {
   kind: ToolKind;
-  /** Null while a field is unfinished or out of range. */
-  inputs: ToolInputs | null;
-  /** Null without `inputs`, or if a state has no solution. */
+  /** Null while a field is unfinished or out of range, or a state has no solution. */
   summary: ResultSummary | null;
+  /** `summary`, or its layout without values. */
+  shownSummary: ResultSummary;
   environment: Environment;
 };
 
@@ -39,6 +39,14 @@ export function useTool<Kind extends ToolKind>(kind: Kind): Tool<Kind> {
     [inputs, environment],
   );
 
+  const shownSummary =
+    summary ??
+    describeBlankResult(
+      selectLastInputs(getState(), kind),
+      getState().defaultInputs[kind],
+      environment,
+    );
+
   const changeHandlers = useMemo(() => {
     const getDraft = (): Draft<ToolInputs> => selectDraft<ToolKind>(getState(), kind);
     return {
@@ -55,5 +63,5 @@ export function useTool<Kind extends ToolKind>(kind: Kind): Tool<Kind> {
     };
   }, [actions, getState, kind]);
 
-  return { kind, draft, inputs, summary, environment, ...changeHandlers };
+  return { kind, draft, summary, shownSummary, environment, ...changeHandlers };
 }

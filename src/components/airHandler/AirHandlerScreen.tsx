@@ -4,7 +4,11 @@ import { STANDARD_AIR_DENSITY } from '../../constants/physics';
 import { useFormatter } from '../../hooks/useAppStore';
 import { useTool } from '../../hooks/useTool';
 import { runDraftChain } from '../../lib/results/airHandlerChain';
-import { TEMPLATE_NAMES, createTemplate } from '../../lib/results/airHandlerTemplates';
+import {
+  TEMPLATE_NAMES,
+  createTemplate,
+  type TemplateName,
+} from '../../lib/results/airHandlerTemplates';
 import { createChainChart } from '../../lib/results/describeAirHandler';
 import { MiniChart } from '../chart/MiniChart';
 import { Button, ButtonRow } from '../controls/Button';
@@ -21,6 +25,26 @@ import { useStepMenus } from './useStepMenus';
 
 const TEMPLATE_ICONS = { summer: 'white-balance-sunny', winter: 'snowflake' } as const;
 
+function TemplateList({ onPick }: { onPick: (name: TemplateName) => void }): ReactElement {
+  const { translate } = useFormatter();
+  return (
+    <>
+      <SectionTitle>{translate('airHandler.templates')}</SectionTitle>
+      <RowCard>
+        {TEMPLATE_NAMES.map((name) => (
+          <ListRow
+            key={name}
+            title={translate(`airHandler.${name}`)}
+            leading={<IconTile name={TEMPLATE_ICONS[name]} />}
+            hasChevron
+            onPress={() => onPick(name)}
+          />
+        ))}
+      </RowCard>
+    </>
+  );
+}
+
 export function AirHandlerScreen(): ReactElement {
   const { translate, formatQuantity } = useFormatter();
   const tool = useTool('airHandler');
@@ -32,23 +56,10 @@ export function AirHandlerScreen(): ReactElement {
 
   return (
     <ToolScreen
-      tool={isEmpty ? { ...tool, summary: null } : tool}
-      chart={!isEmpty && <MiniChart content={createChainChart(runs)} height={200} />}
+      tool={tool}
+      chart={!isEmpty && <MiniChart content={createChainChart(runs)} height={240} />}
+      placeholder={isEmpty && <TemplateList onPick={(name) => updateDraft(createTemplate(name))} />}
     >
-      {isEmpty && <SectionTitle>{translate('airHandler.templates')}</SectionTitle>}
-      {isEmpty && (
-        <RowCard>
-          {TEMPLATE_NAMES.map((name) => (
-            <ListRow
-              key={name}
-              title={translate(`airHandler.${name}`)}
-              leading={<IconTile name={TEMPLATE_ICONS[name]} />}
-              hasChevron
-              onPress={() => updateDraft(createTemplate(name))}
-            />
-          ))}
-        </RowCard>
-      )}
       <StateSourceCard
         name="startingAir"
         label={translate('air.starting')}

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useAppState, useFormatter } from '../../hooks/useAppStore';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import type { ChartPoint } from '../../lib/chart/types';
 import { getPropertyLabel } from '../../lib/i18n/airText';
 import type { AirProperties } from '../../lib/psychrometrics/types';
 import { PARAM_QUANTITIES, getResolution } from '../../lib/units/conversion';
 import { selectContext } from '../../store/selectors';
 import { Card } from '../controls/Card';
-import { QuantityText } from '../controls/QuantityText';
-import { Text } from '../controls/Text';
+import { Text, textStyles } from '../controls/Text';
 
 type Props = { air: AirProperties | null; onMove: (point: ChartPoint) => void };
 
@@ -23,6 +23,7 @@ const DIGITS_PER_STEP = 10;
 export function ChartReadout({ air, onMove }: Props): ReactElement {
   const formatter = useFormatter();
   const { method } = useAppState(selectContext);
+  const { isNarrow } = useWindowClass();
   const { translate, units } = formatter;
   const humidityLabel =
     air && air.tdb < 0
@@ -63,14 +64,17 @@ export function ChartReadout({ air, onMove }: Props): ReactElement {
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
             >
-              {shortLabels[key]}
+              {`${shortLabels[key]}, ${units[quantity].symbol}`}
             </Text>
-            <QuantityText
-              variant="heading"
-              value={formatter.formatValue(quantity, air?.[key] ?? null)}
-              unit={units[quantity].symbol}
-              isSingleLine
-            />
+            <Text
+              variant={isNarrow ? 'heading' : 'value'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+              style={textStyles.numeric}
+            >
+              {formatter.formatValue(quantity, air?.[key] ?? null)}
+            </Text>
           </View>
         );
       })}
@@ -84,7 +88,8 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     marginHorizontal: SPACING.lg,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingTop: 6,
+    paddingBottom: SPACING.xs,
   },
   cell: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: 52 },
 });

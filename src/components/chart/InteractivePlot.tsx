@@ -57,8 +57,9 @@ export const InteractivePlot = memo(function InteractivePlot({
         layers,
         isCompact: false,
         coveredBox: controlsBox,
+        currentPoint,
       }),
-    [size, layout, view, context, formatter, colors, content, layers, controlsBox],
+    [size, layout, view, context, formatter, colors, content, layers, controlsBox, currentPoint],
   );
   const saturationTable = useMemo(() => createSaturationTable(context), [context]);
 

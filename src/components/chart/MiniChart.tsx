@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useAppState, useFormatter } from '../../hooks/useAppStore';
 import { useColors } from '../../hooks/useColors';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { buildChartGeometry } from '../../lib/chart/geometry';
 import { EMPTY_CHART_CONTENT, type ChartContent, type ChartPoint } from '../../lib/chart/types';
 import { fitView, listContentPoints } from '../../lib/chart/view';
 import { selectContext, selectSettings } from '../../store/selectors';
 import { Card } from '../controls/Card';
-import { useIsWide } from '../shell/Screen';
+
 import { PointMarker } from './PointMarker';
 import { ShapeLayer } from './ShapeLayer';
 
@@ -27,7 +28,7 @@ export function MiniChart({
   const context = useAppState(selectContext);
   const layout = useAppState((state) => selectSettings(state).chartLayout);
   const [size, handleLayout] = useMeasuredSize();
-  const isWide = useIsWide();
+  const { isWide } = useWindowClass();
 
   const { temperatureMin, temperatureMax, wMin, wMax } = fitView(
     [...listContentPoints(content), ...(point ? [point] : [])],

@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useColors } from '../../hooks/useColors';
 import type { DragPoint } from '../../lib/chart/drag';
+import { CURRENT_POINT_SIZE } from '../../lib/chart/geometry';
 import { projectPoint, type Projection } from '../../lib/chart/projection';
 import type { ChartPoint, Shape } from '../../lib/chart/types';
 import { ShapeLayer } from './ShapeLayer';
@@ -16,7 +17,6 @@ type Props = {
 
 const GUIDE_THICKNESS = 2;
 const HALO_SIZE = 40;
-const DOT_SIZE = 18;
 
 /** Moves a view that is centered on the plot's origin to `point`, and turns it toward an axis. */
 function getPlacement(
@@ -105,5 +105,10 @@ const styles = StyleSheet.create({
     borderRadius: HALO_SIZE / 2,
     opacity: 0.2,
   },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2, borderWidth: 2.5 },
+  dot: {
+    width: CURRENT_POINT_SIZE,
+    height: CURRENT_POINT_SIZE,
+    borderRadius: CURRENT_POINT_SIZE / 2,
+    borderWidth: 2.5,
+  },
 });

@@ -106,10 +106,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: 2,
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
   },
-  name: { flex: 1.75 },
+  name: { flex: 1.75, minWidth: 96 },
   value: { flex: 1, textAlign: 'right' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import type { IconName } from './Icon';
 
 const MODES = {
@@ -30,10 +31,12 @@ export function Button({
   isBusy,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  // Without icons, two buttons still fit side by side on a small phone.
+  const { isNarrow } = useWindowClass();
   return (
     <PaperButton
       mode={MODES[variant]}
-      icon={icon}
+      icon={isNarrow ? undefined : icon}
       onPress={onPress}
       disabled={isDisabled || isBusy}
       loading={isBusy}
@@ -42,7 +45,7 @@ export function Button({
       maxFontSizeMultiplier={1.4}
       compact
       style={styles.button}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, isNarrow && styles.narrowContent]}
       labelStyle={styles.label}
     >
       {label}
@@ -64,8 +67,9 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: 24 },
-  content: { minHeight: 48, paddingHorizontal: SPACING.sm },
+  button: { borderRadius: 24, minWidth: 112 },
+  content: { minHeight: 48, paddingHorizontal: SPACING.md },
+  narrowContent: { paddingHorizontal: SPACING.xs },
   label: TYPOGRAPHY.strong,
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.sm },
   cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },

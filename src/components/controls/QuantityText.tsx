@@ -1,27 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { Text, getMaxFontScale, textStyles, type TextVariant } from './Text';
+import { Text, textStyles, type TextVariant } from './Text';
 
-type Props = { value: string; unit: string; variant: TextVariant; isSingleLine?: boolean };
+type Props = { value: string; unit: string; variant: TextVariant };
 
 /** A large number with its small unit, which moves to the next line if it must. */
-export function QuantityText({ value, unit, variant, isSingleLine }: Props): ReactElement {
-  const maxFontSizeMultiplier = isSingleLine ? 1.1 : getMaxFontScale(variant);
+export function QuantityText({ value, unit, variant }: Props): ReactElement {
   return (
-    <View style={[styles.row, !isSingleLine && styles.wrapping]}>
-      <Text
-        variant={variant}
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
-        style={[textStyles.numeric, textStyles.shrinking]}
-      >
+    <View style={styles.row}>
+      <Text variant={variant} style={[textStyles.numeric, textStyles.shrinking]}>
         {value}
       </Text>
       {unit !== '' && (
         <Text
           variant={variant === 'heading' ? 'caption' : 'detail'}
           color="onSurfaceVariant"
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={textStyles.shrinking}
         >
           {unit}
@@ -32,6 +26,5 @@ export function QuantityText({ value, unit, variant, isSingleLine }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', columnGap: SPACING.xs },
-  wrapping: { flexWrap: 'wrap' },
+  row: { flexDirection: 'row', alignItems: 'baseline', columnGap: SPACING.xs, flexWrap: 'wrap' },
 });

@@ -58,7 +58,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 'auto',
-    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     padding: 3,
   },
@@ -66,6 +65,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     borderRadius: RADIUS.field - 3,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
   },
 });

@@ -9,7 +9,7 @@ import { Touchable } from '../controls/Touchable';
 type Props = { label: string; fullLabel: string; isLarge: boolean; onPress?: () => void };
 
 /** Extends a selector's touch target to 44 points without making the field taller. */
-const SELECTOR_HIT_SLOP = { top: 18, left: 10, right: 10 };
+const SELECTOR_HIT_SLOP = { top: 20, left: 10, right: 10 };
 
 export function FieldLabel({ label, fullLabel, isLarge, onPress }: Props): ReactElement {
   const { translate } = useFormatter();
@@ -36,7 +36,7 @@ export function FieldLabel({ label, fullLabel, isLarge, onPress }: Props): React
 }
 
 const styles = StyleSheet.create({
-  label: { paddingTop: SPACING.sm, marginBottom: -6 },
+  label: { paddingTop: 6, marginBottom: -SPACING.sm },
   selector: { flexDirection: 'row', alignItems: 'center', gap: 2, zIndex: 1 },
   largeSelector: { justifyContent: 'space-between', paddingTop: SPACING.md, marginBottom: 0 },
 });

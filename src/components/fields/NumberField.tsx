@@ -55,7 +55,8 @@ export function NumberField(props: NumberFieldProps): ReactElement {
   const isTypedCurrent =
     typed?.value === value && typed.quantity === quantity && typed.formatter === formatter;
   const text = isTypedCurrent ? typed.text : formatter.formatField(quantity, value);
-  const variant = text === '' && placeholder ? 'body' : getTextVariant(text, isLarge);
+  const showsPlaceholder = text === '' && placeholder !== undefined;
+  const variant = showsPlaceholder ? 'body' : getTextVariant(text, isLarge);
   const fullLabel = groupLabel ? `${groupLabel}, ${label}` : label;
   const { symbol } = formatter.units[quantity];
 
@@ -92,7 +93,7 @@ export function NumberField(props: NumberFieldProps): ReactElement {
               {text || placeholder || ' '}
             </Text>
             <Text variant="detail" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>
-              {symbol}
+              {showsPlaceholder ? `(${symbol})` : symbol}
             </Text>
           </View>
           <TextInput
@@ -146,9 +147,9 @@ const styles = StyleSheet.create({
   largeField: {
     borderRadius: RADIUS.card,
     paddingHorizontal: SPACING.md,
-    paddingBottom: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
-  valueRow: { flexDirection: 'row', alignItems: 'center' },
+  valueRow: { flexDirection: 'row', alignItems: 'center', marginBottom: -3 },
   entry: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   unitRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   copy: { opacity: 0, flexShrink: 1 },

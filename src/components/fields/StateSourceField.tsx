@@ -144,8 +144,8 @@ function StateSourceCardContent<Key extends string>({
 export const StateSourceCard = memo(StateSourceCardContent) as typeof StateSourceCardContent;
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
-  body: { gap: SPACING.sm },
+  card: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  body: { gap: 6, marginTop: -SPACING.xs },
   summary: { paddingHorizontal: 2 },
   picked: { borderRadius: RADIUS.field },
 });

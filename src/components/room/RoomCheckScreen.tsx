@@ -1,13 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
 import { FIELDS } from '../../constants/fields';
 import { DATA_CENTER_CLASS_NAMES } from '../../constants/standards';
-import { useFormatter } from '../../hooks/useAppStore';
+import { useAppStore, useFormatter } from '../../hooks/useAppStore';
 import { useTool, type Tool } from '../../hooks/useTool';
 import { EMPTY_CHART_CONTENT } from '../../lib/chart/types';
 import { createCheckZones, getDataCenterClassLabel } from '../../lib/results/chartZones';
 import { listEnvelopeFigures } from '../../lib/results/describeEnvelope';
 import { getDataCenterEnvelope } from '../../lib/room/envelope';
 import { ROOM_CHECK_TYPES, occupancySchema } from '../../lib/storage/toolSchemas';
+import { selectLastInputs } from '../../store/selectors';
 import { MiniChart } from '../chart/MiniChart';
 import { FormCard } from '../controls/Card';
 import { ChipGroup } from '../controls/Chip';
@@ -88,21 +89,23 @@ function CheckFields({
 
 export function RoomCheckScreen(): ReactElement {
   const { translate } = useFormatter();
+  const { getState } = useAppStore();
   const tool = useTool('roomCheck');
   const { draft, environment, summary } = tool;
   const { checkType, occupancy, dataCenterClass, limitSetId } = draft;
 
   // The zone does not depend on the room's state, so typing a reading does not trace it again.
   const content = useMemo(() => {
-    const validOccupancy = occupancySchema.safeParse(occupancy).data;
-    const zones = validOccupancy
-      ? createCheckZones(
-          { checkType, occupancy: validOccupancy, dataCenterClass, limitSetId },
-          environment,
-        )
-      : [];
+    // While an occupancy field is invalid, the chart keeps the last valid zone.
+    const validOccupancy =
+      occupancySchema.safeParse(occupancy).data ??
+      selectLastInputs(getState(), 'roomCheck').occupancy;
+    const zones = createCheckZones(
+      { checkType, occupancy: validOccupancy, dataCenterClass, limitSetId },
+      environment,
+    );
     return { ...EMPTY_CHART_CONTENT, zones };
-  }, [checkType, occupancy, dataCenterClass, limitSetId, environment]);
+  }, [checkType, occupancy, dataCenterClass, limitSetId, environment, getState]);
 
   return (
     <ToolScreen
@@ -116,7 +119,11 @@ export function RoomCheckScreen(): ReactElement {
           onChange={(type) => tool.switchMode({ checkType: type })}
         />
       }
-      chart={<MiniChart content={content} point={summary?.airStates[0]?.air} height={150} />}
+      chart={
+        content.zones.length > 0 && (
+          <MiniChart content={content} point={summary?.airStates[0]?.air} height={150} />
+        )
+      }
     >
       <StateSourceCard
         name="air"

@@ -9,7 +9,7 @@ import { useColors } from '../../hooks/useColors';
 import { useOverlay } from '../../hooks/useOverlay';
 import { Icon, type IconName } from '../controls/Icon';
 import { IconButton } from '../controls/IconButton';
-import { Text, textStyles } from '../controls/Text';
+import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { MenuSheet } from '../overlays/MenuSheet';
 
@@ -106,11 +106,7 @@ export function RecordRow({
         >
           <View style={styles.text}>
             <Text variant="strong">{title}</Text>
-            <Text
-              variant="detail"
-              color={hasProblem ? 'increase' : 'onSurfaceVariant'}
-              style={textStyles.numeric}
-            >
+            <Text variant="detail" color={hasProblem ? 'increase' : 'onSurfaceVariant'}>
               {description}
             </Text>
           </View>

@@ -9,6 +9,7 @@ import { selectContext } from '../../store/selectors';
 import { ChartEmblem } from '../chart/ChartEmblem';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../controls/EmptyState';
+import { IconTile } from '../controls/IconTile';
 import { NumberBadge } from '../controls/NumberBadge';
 import { Touchable } from '../controls/Touchable';
 import { RecordRow } from './RecordRow';
@@ -67,6 +68,16 @@ export function StateList({
   ...selection
 }: SelectionProps & { states: SolvedState[]; selectedIds: string[] }): ReactElement {
   const { translate } = useFormatter();
+  const isUnloaded = useAppState(({ loadFaults }) =>
+    Boolean(loadFaults.states ?? loadFaults.projects),
+  );
+  if (isUnloaded)
+    return (
+      <EmptyState
+        picture={<IconTile name="database-alert-outline" size={72} />}
+        title={translate('saved.notLoaded')}
+      />
+    );
   if (states.length === 0) {
     return (
       <EmptyState picture={<ChartEmblem />} title={translate('saved.empty')}>

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING, TABLET_WIDTH } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { KEYBOARD_BAR_HEIGHT } from './KeyboardBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { StatusBanners } from './StatusBanners';
@@ -27,39 +28,50 @@ export function Screen({ children, footer, ...headerProps }: Props): ReactElemen
   );
 }
 
-export function useIsWide(): boolean {
-  return useWindowDimensions().width >= TABLET_WIDTH;
-}
-
-type ScrollBodyProps = {
-  children: ReactNode;
-  /** Follows `children` on a phone, and stands beside them on a tablet. */
-  secondColumn?: ReactNode;
-};
-
-/** A screen body that scrolls and keeps the focused field, with its error, above the keyboard. */
-export function ScrollBody({ children, secondColumn }: ScrollBodyProps): ReactElement {
-  const hasColumns = useIsWide() && secondColumn !== undefined;
+/** Keeps the focused field, with its error, above the keyboard. */
+function ScrollColumn({ children }: { children: ReactNode }): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_BAR_HEIGHT + 2 * SPACING.xl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      contentContainerStyle={[styles.body, hasColumns && styles.columns]}
+      contentContainerStyle={styles.column}
     >
-      <View style={[styles.column, hasColumns && styles.fill]}>{children}</View>
-      {secondColumn && (
-        <View style={[styles.column, hasColumns && styles.fill]}>{secondColumn}</View>
-      )}
+      {children}
     </KeyboardAwareScrollView>
+  );
+}
+
+type ScrollBodyProps = {
+  children: ReactNode;
+  /** Follows `children` on a phone, and scrolls beside them on a tablet. */
+  secondColumn: ReactNode;
+};
+
+export function ScrollBody({ children, secondColumn }: ScrollBodyProps): ReactElement {
+  const { isWide } = useWindowClass();
+  return (
+    <View style={styles.columns}>
+      <View style={styles.fill}>
+        <ScrollColumn>
+          {children}
+          {!isWide && secondColumn}
+        </ScrollColumn>
+      </View>
+      {isWide && (
+        <View style={styles.secondColumn}>
+          <ScrollColumn>{secondColumn}</ScrollColumn>
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
-  column: { gap: SPACING.md },
+  columns: { flex: 1, flexDirection: 'row' },
+  secondColumn: { flex: 1, marginLeft: -SPACING.lg },
+  column: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   footer: {
     gap: SPACING.sm,
     width: '100%',

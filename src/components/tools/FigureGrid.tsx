@@ -1,27 +1,25 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useAppStore';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { splitFigure, type Figure } from '../../lib/results/summary';
 import { QuantityText } from '../controls/QuantityText';
 import { Text } from '../controls/Text';
 
-/** In points at normal font size. A narrower window shows two columns instead of three. */
-const THREE_COLUMN_WIDTH = 360;
-
-type CellProps = { label: string; value: string; unit: string; isNarrow: boolean };
+type CellProps = { label: string; value: string; unit: string; width: DimensionValue };
 
 const FigureCell = memo(function FigureCell({
   label,
   value,
   unit,
-  isNarrow,
+  width,
 }: CellProps): ReactElement {
   return (
     <View
       accessible
       aria-label={`${label}: ${value} ${unit}`.trim()}
-      style={[styles.cell, { width: isNarrow ? '50%' : '33.33%' }]}
+      style={[styles.cell, { width }]}
     >
       <Text variant="caption" color="onSurfaceVariant">
         {label}
@@ -33,7 +31,7 @@ const FigureCell = memo(function FigureCell({
 
 export function FigureGrid({ figures }: { figures: Figure[] }): ReactElement {
   const formatter = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = useWindowClass().isNarrow || figures.length <= 2 || figures.length === 4;
   return (
     <View style={styles.grid}>
       {figures.map((figure, index) => (
@@ -41,7 +39,7 @@ export function FigureGrid({ figures }: { figures: Figure[] }): ReactElement {
           key={index}
           label={figure.label}
           {...splitFigure(figure, formatter)}
-          isNarrow={width / fontScale < THREE_COLUMN_WIDTH}
+          width={hasTwoColumns ? '50%' : '33.33%'}
         />
       ))}
     </View>
@@ -49,6 +47,6 @@ export function FigureGrid({ figures }: { figures: Figure[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, marginRight: -SPACING.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, marginRight: -SPACING.xs },
   cell: { justifyContent: 'space-between', paddingRight: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useFormatter } from '../../hooks/useAppStore';
 import type { Tool } from '../../hooks/useTool';
 import { AIRFLOW_BASES } from '../../lib/processes/load';
@@ -10,13 +10,7 @@ import { AirflowField } from '../fields/AirflowField';
 import { StateSourceCard } from '../fields/StateSourceField';
 
 /** The inputs that Load and Coil share: two states, the airflow, and where it was measured. */
-export function ProcessFields({
-  tool,
-  children,
-}: {
-  tool: Tool<'load'> | Tool<'coil'>;
-  children?: ReactNode;
-}): ReactElement {
+export function ProcessFields({ tool }: { tool: Tool<'load'> | Tool<'coil'> }): ReactElement {
   const formatter = useFormatter();
   const { translate } = formatter;
   const { draft, updateDraft } = tool;
@@ -57,7 +51,6 @@ export function ProcessFields({
           }
           onChange={(airflowBasis) => updateDraft({ airflowBasis })}
         />
-        {children}
       </FormCard>
     </>
   );

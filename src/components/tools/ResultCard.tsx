@@ -37,7 +37,9 @@ export function ResultFigures({ summary }: { summary: ResultSummary }): ReactEle
   const formatter = useFormatter();
   const { headline, headlineDetail, badge, sensibleShare, figures, notes } = summary;
   const { value, unit } = splitFigure(headline, formatter);
-  const fullUnit = [unit, headlineDetail].filter(Boolean).join(' · ');
+  const fullUnit = [unit, headlineDetail]
+    .filter(Boolean)
+    .join(headlineDetail?.startsWith('±') ? ' ' : ' · ');
   return (
     <>
       <View>
@@ -74,7 +76,7 @@ export function ResultCard({ summary }: { summary: ResultSummary }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: SPACING.md },
+  card: { gap: 6, paddingHorizontal: 14, paddingVertical: 10 },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,39 +1,41 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useAppState } from '../../hooks/useAppStore';
 import { usePublishKeyboardSummary } from '../../hooks/useKeyboardSummary';
 import type { ToolEvaluation } from '../../hooks/useTool';
-import { describeBlankResult } from '../../lib/results/describeResult';
+
 import { formatHeadline } from '../../lib/results/summary';
-import { selectLastInputs, selectResults } from '../../store/selectors';
+import { selectResults } from '../../store/selectors';
 import { Screen, ScrollBody } from '../shell/Screen';
 import { ResultCard } from './ResultCard';
 import { ToolFooter } from './ToolFooter';
 
-type Props = { tool: ToolEvaluation; header?: ReactNode; chart?: ReactNode; children: ReactNode };
+type Props = {
+  tool: ToolEvaluation;
+  header?: ReactNode;
+  chart?: ReactNode;
+  /** Takes the result's position while the tool has nothing to calculate. */
+  placeholder?: ReactNode;
+  children: ReactNode;
+};
 
 /** The frame of every tool: the live result, an optional chart, the inputs, and Save. */
 export function ToolScreen({
-  tool: { kind, summary, environment },
+  tool: { kind, summary, shownSummary, environment },
   header,
   chart,
+  placeholder,
   children,
 }: Props): ReactElement {
   const { formatter } = environment;
-  const { getState } = useAppStore();
+
   const { resultId } = useLocalSearchParams<{ resultId?: string }>();
   const openedResult = useAppState((state) =>
     resultId
       ? selectResults(state).find(({ id, inputs }) => id === resultId && inputs.kind === kind)
       : undefined,
   );
-  const shownSummary =
-    summary ??
-    describeBlankResult(
-      selectLastInputs(getState(), kind),
-      getState().defaultInputs[kind],
-      environment,
-    );
+
   usePublishKeyboardSummary(formatHeadline(shownSummary, formatter));
 
   return (
@@ -41,12 +43,16 @@ export function ToolScreen({
       title={openedResult?.label ?? formatter.translate(`tool.${kind}`)}
       hasBackButton
       footer={
-        <ToolFooter kind={kind} isValid={summary !== null} openedResultId={openedResult?.id} />
+        <ToolFooter
+          kind={kind}
+          isValid={summary !== null && !placeholder}
+          openedResultId={openedResult?.id}
+        />
       }
     >
       <ScrollBody secondColumn={children}>
         {header}
-        <ResultCard summary={shownSummary} />
+        {placeholder || <ResultCard summary={shownSummary} />}
         {chart}
       </ScrollBody>
     </Screen>

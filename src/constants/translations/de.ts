@@ -225,6 +225,7 @@ export const de: Catalog = {
       one: 'Dieses Ergebnis hängt davon ab und wird mitgelöscht:',
       other: 'Diese %{count} Ergebnisse hängen davon ab und werden mitgelöscht:',
     },
+    notLoaded: 'Ihre Zustände erscheinen, sobald sie lesbar sind.',
   },
   compare: {
     title: 'Vergleichen',

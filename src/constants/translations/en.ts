@@ -30,7 +30,7 @@ export const en = {
     ah: 'Absolute humidity',
     h: 'Enthalpy',
     v: 'Specific volume',
-    tdbShort: 'Dry bulb',
+    tdbShort: 'DB',
     rhShort: 'RH',
     wShort: 'W',
     rhOverIce: 'RH over ice',
@@ -215,6 +215,7 @@ export const en = {
       one: 'This result uses it and is deleted too:',
       other: 'These %{count} results use it and are deleted too:',
     },
+    notLoaded: 'Your states will appear once they can be read.',
   },
   compare: {
     title: 'Compare',

@@ -33,7 +33,7 @@ export const es: Catalog = {
     ah: 'Humedad absoluta',
     h: 'Entalpía',
     v: 'Volumen específico',
-    tdbShort: 'Bulbo seco',
+    tdbShort: 'BS',
     rhShort: 'HR',
     wShort: 'W',
     rhOverIce: 'HR sobre hielo',
@@ -222,6 +222,7 @@ export const es: Catalog = {
       one: 'Este resultado lo usa y también se elimina:',
       other: 'Estos %{count} resultados lo usan y también se eliminan:',
     },
+    notLoaded: 'Sus estados aparecerán en cuanto se puedan leer.',
   },
   compare: {
     title: 'Comparar',

@@ -213,6 +213,7 @@ export const ja: Catalog = {
     dependents: {
       other: 'これを使う%{count}件の結果も削除されます：',
     },
+    notLoaded: '読み込めるようになると状態点が表示されます。',
   },
   compare: {
     title: '比較',
@@ -301,7 +302,7 @@ export const ja: Catalog = {
     dehumidifying: '除湿あり',
     notDehumidifying: '除湿なし',
     apparatusDewPoint: '装置露点温度',
-    bypassFactor: 'バイパスファクター',
+    bypassFactor: 'バイパス係数',
     temperatureSplit: '出入口温度差',
     refrigerationLoad: '正味冷凍負荷',
     ratedCapacity: '定格能力',
@@ -403,7 +404,7 @@ export const ja: Catalog = {
     latentEffectiveness: '潜熱交換効率',
     leavingTemperature: '出口温度',
     duty: '能力',
-    bypassFactor: 'バイパスファクター',
+    bypassFactor: 'バイパス係数',
     targetRh: '目標相対湿度',
     targetRatio: '目標絶対湿度',
     effectiveness: '飽和効率',
@@ -428,8 +429,7 @@ export const ja: Catalog = {
     coolingTargetTooHigh: '入口空気はすでに%{temperature}です。冷却コイルでは加熱できません。',
     humidityTargetTooLow: '入口空気はすでに%{humidity}です。加湿器では除湿できません。',
     humidityTargetUnreachable: 'この高温の空気は蒸気ではその湿度に達しません。',
-    coilTooCold:
-      '必要なコイル温度が低すぎます。出口温度を上げるかバイパスファクターを下げてください。',
+    coilTooCold: '必要なコイル温度が低すぎます。出口温度を上げるかバイパス係数を下げてください。',
     noAirflow: '外気比率が0のため、この工程に空気が流れません。',
   },
   checkType: {

@@ -212,6 +212,7 @@ export const ko: Catalog = {
     dependents: {
       other: '이를 사용하는 결과 %{count}개도 삭제됩니다:',
     },
+    notLoaded: '데이터를 읽을 수 있게 되면 상태가 표시됩니다.',
   },
   compare: {
     title: '비교',

@@ -33,7 +33,7 @@ export const th: Catalog = {
     ah: 'ความชื้นสัมบูรณ์',
     h: 'เอนทาลปี',
     v: 'ปริมาตรจำเพาะ',
-    tdbShort: 'กระเปาะแห้ง',
+    tdbShort: 'DB',
     rhShort: 'RH',
     wShort: 'W',
     rhOverIce: 'RH เหนือน้ำแข็ง',
@@ -210,6 +210,7 @@ export const th: Catalog = {
     dependents: {
       other: 'ผลลัพธ์ %{count} รายการที่ใช้ข้อมูลนี้จะถูกลบด้วย:',
     },
+    notLoaded: 'สภาวะจะแสดงเมื่ออ่านข้อมูลได้',
   },
   compare: {
     title: 'เปรียบเทียบ',

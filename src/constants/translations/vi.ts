@@ -33,7 +33,7 @@ export const vi: Catalog = {
     ah: 'Độ ẩm tuyệt đối',
     h: 'Enthalpy riêng',
     v: 'Thể tích riêng',
-    tdbShort: 'Bầu khô',
+    tdbShort: 't',
     rhShort: 'RH',
     wShort: 'd',
     rhOverIce: 'RH trên băng',
@@ -217,6 +217,7 @@ export const vi: Catalog = {
     dependents: {
       other: '%{count} kết quả dùng mục này cũng bị xóa:',
     },
+    notLoaded: 'Các trạng thái sẽ hiện ra khi đọc được dữ liệu.',
   },
   compare: {
     title: 'So sánh',

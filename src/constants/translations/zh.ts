@@ -210,6 +210,7 @@ export const zh: Catalog = {
     dependents: {
       other: '使用它的 %{count} 个结果也会被删除：',
     },
+    notLoaded: '数据可以读取后，状态点将会显示。',
   },
   compare: {
     title: '对比',

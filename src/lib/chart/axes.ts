@@ -1,3 +1,4 @@
+import { DRY_BULB_RANGE } from '../../constants/limits';
 import type { AxisTicks } from './background';
 import { createCenteredText, createLabelLayout, estimateTextWidth } from './labelLayout';
 import { createCenteredBox } from './paths';
@@ -26,7 +27,10 @@ export function createAxisTicks({ projection, region, formatter }: Scene): AxisT
   return {
     temperature: createTicks(
       'temperature',
-      region.tdb,
+      {
+        minimum: Math.max(region.tdb.minimum, DRY_BULB_RANGE.minimum),
+        maximum: Math.min(region.tdb.maximum, DRY_BULB_RANGE.maximum),
+      },
       projection.isMollier ? upwardCount : acrossCount,
       formatter,
     ),

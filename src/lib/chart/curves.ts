@@ -1,5 +1,5 @@
 /** The chart's lines as states, sampled only where they are visible so that any zoom is accurate. */
-import { DRY_BULB_RANGE, type Range } from '../../constants/limits';
+import { CHART_TEMPERATURE_RANGE, type Range } from '../../constants/limits';
 import { findDryBulb } from '../psychrometrics/dryBulb';
 import { getVaporPressure } from '../psychrometrics/equations';
 import { METHODS } from '../psychrometrics/methods';
@@ -22,7 +22,11 @@ export function getVisibleRegion(
 ): VisibleRegion {
   const cornerTemperatures = [view.temperatureMin, view.temperatureMax].flatMap((temperature) =>
     [view.wMin, view.wMax].map((w) =>
-      clampValue(temperature / (1 + shear * w), DRY_BULB_RANGE.minimum, DRY_BULB_RANGE.maximum),
+      clampValue(
+        temperature / (1 + shear * w),
+        CHART_TEMPERATURE_RANGE.minimum,
+        CHART_TEMPERATURE_RANGE.maximum,
+      ),
     ),
   );
   return {

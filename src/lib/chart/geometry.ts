@@ -8,11 +8,23 @@ import { getVisibleRegion } from './curves';
 import { createLabelLayout } from './labelLayout';
 import { drawLegend } from './legend';
 import { drawMarkers, placeMarkers, type PlacedMarker } from './markers';
-import { createProjection, type Projection } from './projection';
+import { createCenteredBox } from './paths';
+import { createProjection, projectPoint, type Projection } from './projection';
 import { LINE_FAMILIES, drawHumidityCurves, drawIsolines } from './propertyLines';
 import type { Scene } from './scene';
-import type { Box, ChartContent, ChartLayer, ChartLayout, ChartView, Shape, Size } from './types';
+import type {
+  Box,
+  ChartContent,
+  ChartLayer,
+  ChartLayout,
+  ChartPoint,
+  ChartView,
+  Shape,
+  Size,
+} from './types';
 import { drawZones } from './zones';
+
+export const CURRENT_POINT_SIZE = 18;
 
 export type ChartSpec = {
   size: Size;
@@ -28,6 +40,8 @@ export type ChartSpec = {
   isCompact: boolean;
   /** A part of the plot that a control covers. */
   coveredBox?: Box;
+  /** The current point is drawn above the geometry, which only keeps its position free. */
+  currentPoint?: ChartPoint | null;
 };
 
 /** Plain data that the screen and the PDF both draw. */
@@ -56,6 +70,11 @@ export function buildChartGeometry(spec: ChartSpec): ChartGeometry {
     formatter: spec.formatter,
   };
   if (spec.coveredBox) scene.labels.reserve(spec.coveredBox);
+  const currentPixel = spec.currentPoint && projectPoint(spec.currentPoint, projection);
+  if (currentPixel)
+    scene.labels.tryReserve(
+      createCenteredBox(currentPixel, CURRENT_POINT_SIZE, CURRENT_POINT_SIZE),
+    );
   const families = LINE_FAMILIES.filter(({ layer }) => spec.layers.includes(layer));
   const ticks = createAxisTicks(scene);
 

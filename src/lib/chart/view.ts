@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { DRY_BULB_RANGE } from '../../constants/limits';
+import { CHART_TEMPERATURE_RANGE, DRY_BULB_RANGE } from '../../constants/limits';
 import { getVaporPressure } from '../psychrometrics/equations';
 import { METHODS } from '../psychrometrics/methods';
 import type { CalculationContext } from '../psychrometrics/types';
@@ -24,7 +24,7 @@ const ROOM_AIR: ChartPoint = { tdb: 25, w: 0.01 };
 /** K */
 const MIN_FIT_SPAN = 30;
 const MIN_ZOOM_SPAN = 2;
-const EDGE_PADDING = 3;
+
 const FIT_STEP = 5;
 
 /** kg/kg. Zooming out stops here; fitting goes further if a state needs it. */
@@ -49,8 +49,8 @@ function constrainView(view: ChartView, shear: number, maxRatio: number): ChartV
   const [temperatureMin, temperatureMax] = constrainInterval(
     view.temperatureMin,
     view.temperatureMax,
-    DRY_BULB_RANGE.minimum - EDGE_PADDING,
-    getAxisTemperature({ tdb: DRY_BULB_RANGE.maximum + EDGE_PADDING, w: wMax }, shear),
+    CHART_TEMPERATURE_RANGE.minimum,
+    getAxisTemperature({ tdb: CHART_TEMPERATURE_RANGE.maximum, w: wMax }, shear),
   );
   return { temperatureMin, temperatureMax, wMin, wMax };
 }
@@ -80,7 +80,7 @@ export function fitView(
   const shear = getShear(layout);
   const [wLow, wHigh] = getExtent(points.map(({ w }) => w));
   const [coldest, warmest] = getExtent(points.map((point) => getAxisTemperature(point, shear)));
-  const wMin = wLow > VERY_HUMID_RATIO ? Number((wLow / 2).toPrecision(1)) : 0;
+  const wMin = wLow > VERY_HUMID_RATIO ? Number((0.7 * wLow).toPrecision(1)) : 0;
 
   const dewPoint =
     wHigh > 0
@@ -100,8 +100,12 @@ export function fitView(
     Math.min(warmest + FIT_STEP, DRY_BULB_RANGE.maximum),
     context,
   );
-  const requiredRatio = Math.max(1.25 * wHigh, Math.min(saturationAtWarmest, 1.5 * wHigh + 0.004));
-  const [, wMax = requiredRatio] = scaleLinear([0, requiredRatio], [0, 1]).nice(12).domain();
+  const dataSpan = wHigh - wMin;
+  const requiredRatio = Math.max(
+    wHigh + 0.25 * dataSpan,
+    Math.min(saturationAtWarmest, wHigh + 0.5 * dataSpan + 0.004),
+  );
+  const [, wMax = requiredRatio] = scaleLinear([wMin, requiredRatio], [0, 1]).nice(12).domain();
   return constrainView({ temperatureMin, temperatureMax, wMin, wMax }, shear, Infinity);
 }
 

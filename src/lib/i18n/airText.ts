@@ -30,13 +30,22 @@ export function formatProperty(key: ParamKey, air: AirProperties, formatter: For
   return formatter.formatQuantity(PARAM_QUANTITIES[key], air[key]);
 }
 
-/** "25.0 °C · 50.0 % RH" */
-export function summarizeAir(air: AirProperties, method: MethodName, formatter: Formatter): string {
+/** "50.0 % RH" */
+export function formatHumidity(
+  air: AirProperties,
+  method: MethodName,
+  formatter: Formatter,
+): string {
   const humidityLabel =
     air.tdb < 0
       ? getHumidityConventionLabel(method, formatter)
       : formatter.translate('property.rhShort');
-  return `${formatProperty('tdb', air, formatter)} · ${formatProperty('rh', air, formatter)} ${humidityLabel}`;
+  return `${formatProperty('rh', air, formatter)} ${humidityLabel}`;
+}
+
+/** "25.0 °C · 50.0 % RH" */
+export function summarizeAir(air: AirProperties, method: MethodName, formatter: Formatter): string {
+  return `${formatProperty('tdb', air, formatter)} · ${formatHumidity(air, method, formatter)}`;
 }
 
 /** One line for each of `keys`. */

@@ -100,7 +100,7 @@ export function createDefaultInputs(unitSettings: UnitSettings): {
     },
     roomCheck: {
       kind: 'roomCheck',
-      air: roomAir,
+      air: createHumidityInput(pickTemperature(25, 77), 0.5),
       checkType: 'comfort',
       occupancy: {
         clo: CLOTHING_PRESETS.summer,

@@ -20,7 +20,8 @@ import { buildReportChart } from './reportChart';
 import type { DescribedResult, ReportData, ReportFact } from './reportData';
 import { createReportStyles } from './reportStyles';
 
-const CHART_SIZE = { width: 700, height: 470 };
+const CHART_SIZE = { width: 700, height: 430 };
+const ROWS_PER_TABLE = 10;
 
 function renderFacts(facts: ReportFact[], className = ''): Markup {
   return createMarkup`<dl class="${className}">${facts.map(({ label, text }) => createMarkup`<div><dt>${label}</dt><dd>${text}</dd></div>`)}</dl>`;
@@ -50,6 +51,13 @@ function renderPropertyCells(
   return { markup: cells.join('') };
 }
 
+/** WebKit on iOS does not repeat a table's header across pages, so a long table is cut into short ones. */
+function renderStateTables(rows: Markup[], formatter: Formatter): Markup[] {
+  return Array.from({ length: Math.ceil(rows.length / ROWS_PER_TABLE) }, (_, index) =>
+    renderAirTable(rows.slice(index * ROWS_PER_TABLE, (index + 1) * ROWS_PER_TABLE), formatter),
+  );
+}
+
 function renderAirTable(rows: Markup[], { translate, units }: Formatter): Markup {
   const headers = PARAM_KEYS.map(
     (key) =>
@@ -70,7 +78,7 @@ function renderStateRow(
 
 function renderSummary(summary: ResultSummary, formatter: Formatter): Markup {
   return createMarkup`<p class="headline">${formatHeadline(summary, formatter)}</p>
-${renderFigures(summary.figures, formatter)}${renderNotes([...summary.notes, summary.source ?? ''])}${renderFigures(summary.inputs, formatter, 'inputs')}`;
+${renderFigures(summary.figures, formatter)}${renderNotes([...summary.notes, summary.source ?? ''])}${renderFigures(summary.inputs, formatter, 'plain')}`;
 }
 
 function renderResult(
@@ -84,7 +92,7 @@ function renderResult(
   );
   const steps = (summary?.sections ?? []).map(
     (step) =>
-      createMarkup`<div class="block step"><h4>${step.title}</h4>${renderFigures(step.inputs, formatter, 'inputs')}${renderFigures(step.figures, formatter)}${renderNotes(step.notes)}</div>`,
+      createMarkup`<div class="block step"><h4>${step.title}</h4>${renderFigures(step.inputs, formatter, 'plain')}${renderFigures(step.figures, formatter)}${renderNotes(step.notes)}</div>`,
   );
   return createMarkup`<section class="result"><div class="block">
 <div class="title"><h3>${label} <small>${translate(`tool.${inputs.kind}`)}</small></h3>${summary?.badge && createMarkup`<span class="badge">${summary.badge.text}</span>`}</div>
@@ -123,10 +131,10 @@ export function renderReportHtml(
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${data.title}</title><style>${createReportStyles(page)}</style></head><body>
-<header><div class="brand">${APP_NAME}</div><h1>${data.title}</h1>${renderFacts(data.headerFacts)}</header>
+<header><div class="brand">${APP_NAME}</div><h1>${data.title}</h1>${renderFacts(data.headerFacts)}${renderFacts(data.basisFacts, 'plain')}</header>
 ${chart && renderChartSvg(chart)}
-${stateRows.length > 0 && createMarkup`<h2>${translate('saved.states')}</h2>${renderAirTable(stateRows, formatter)}`}
+${stateRows.length > 0 && createMarkup`<h2>${translate('saved.states')}</h2>${renderStateTables(stateRows, formatter)}`}
 ${data.results.map((result) => renderResult(result, formatter))}
-<footer><small>${listLegendNotes(data, environment).join(' ')}</small>${renderFacts(data.basisFacts)}</footer>
+<footer><small>${listLegendNotes(data, environment).join(' ')}</small></footer>
 </body></html>`.markup;
 }

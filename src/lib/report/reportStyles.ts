@@ -8,7 +8,7 @@ const { onSurface, onSurfaceVariant, outlineVariant, primary, selection } = COLO
 export function createReportStyles({ name, margin }: PageFormat): Markup {
   return {
     markup: `
-@page { size: ${name}; margin: ${margin}pt; }
+@page { size: ${name}; margin: ${margin}pt; @bottom-right { content: counter(page) ' / ' counter(pages); color: ${onSurfaceVariant}; font: 7.5pt sans-serif; } }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { margin: 0; color: ${onSurface}; font: 9pt/1.45 -apple-system, Roboto, 'Noto Sans', sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
 header { border-bottom: 1.5pt solid ${onSurface}; padding-bottom: 8pt; }
@@ -21,12 +21,13 @@ small, dt, thead th { color: ${onSurfaceVariant}; font-size: 7.5pt; font-weight:
 dl { display: flex; flex-wrap: wrap; margin: 0; }
 dl div { min-width: 20%; padding: 3pt 12pt 0 0; }
 dd { margin: 0; font-weight: 600; }
-table { width: 100%; margin-top: 4pt; border-collapse: collapse; table-layout: fixed; }
+table { width: 100%; margin-top: 4pt; border-collapse: collapse; }
 thead { display: table-header-group; }
-tr, .block, footer { break-inside: avoid; page-break-inside: avoid; }
+table, tr, .block, footer { break-inside: avoid; page-break-inside: avoid; }
 th, td { padding: 3pt; border-bottom: 0.5pt solid ${outlineVariant}; text-align: right; vertical-align: top; }
-thead th { border-bottom: 0.75pt solid ${onSurface}; vertical-align: bottom; font-size: 7pt; hyphens: auto; -webkit-hyphens: auto; }
-tr > :first-child { width: 24%; padding-left: 0; text-align: left; }
+thead th { border-bottom: 0.75pt solid ${onSurface}; vertical-align: bottom; font-size: 7pt; word-break: keep-all; }
+th, td + td { overflow-wrap: normal; }
+tr > :first-child { width: 25%; padding-left: 0; text-align: left; }
 td[colspan] { text-align: left; }
 td small { display: block; white-space: pre-wrap; }
 .brand { color: ${primary}; font-weight: 700; letter-spacing: 0.04em; }
@@ -37,10 +38,12 @@ td small { display: block; white-space: pre-wrap; }
 .title { display: flex; justify-content: space-between; align-items: baseline; padding-top: 5pt; border-top: 0.75pt solid ${onSurface}; }
 .badge { padding: 0 6pt; border: 0.75pt solid ${onSurface}; border-radius: 8pt; font-weight: 600; white-space: nowrap; }
 .headline { font-size: 13pt; font-weight: 700; }
-.inputs dd { font-weight: 400; }
+.plain dd { font-weight: 400; }
+.step dl { display: inline-flex; }
+.step dl div { min-width: 72pt; }
 .step { margin-top: 6pt; padding-left: 8pt; border-left: 1.5pt solid ${outlineVariant}; }
 footer { margin-top: 18pt; padding-top: 4pt; border-top: 0.5pt solid ${onSurfaceVariant}; }
-footer dd { font-weight: 400; }
+
 `,
   };
 }

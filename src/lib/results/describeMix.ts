@@ -1,9 +1,12 @@
-import { getPropertyLabel } from '../i18n/airText';
+import { formatHumidity, getPropertyLabel } from '../i18n/airText';
 import { getOutdoorMassFraction, mixAir } from '../processes/mixing';
-import { PARAM_KEYS } from '../psychrometrics/types';
+
 import type { InputsOf } from '../storage/toolSchemas';
 import { PARAM_QUANTITIES } from '../units/conversion';
 import { createFigure, resolveSource, type Environment, type ResultSummary } from './summary';
+
+/** The properties besides the two in the headline. */
+const FIGURE_KEYS = ['twb', 'tdp', 'w', 'h', 'v', 'ah'] as const;
 
 export function describeMix(
   inputs: InputsOf<'mix'>,
@@ -27,9 +30,10 @@ export function describeMix(
   const fractionFigure = createFigure(translate('mix.outdoorShare'), 'percentage', fraction);
   return {
     headline: createFigure(translate('air.mixed'), 'temperature', air.tdb),
+    headlineDetail: formatHumidity(air, context.method, formatter),
     badge: isFog ? { text: translate('mix.fog'), tone: 'wet' } : undefined,
     figures: [
-      ...PARAM_KEYS.filter((key) => key !== 'tdb').map((key) =>
+      ...FIGURE_KEYS.map((key) =>
         createFigure(
           getPropertyLabel(key, air, context.method, formatter),
           PARAM_QUANTITIES[key],

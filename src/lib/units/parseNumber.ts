@@ -5,7 +5,7 @@ const THAI_ZERO_CODE = 0x0e50;
 /** Maps full-width and Thai digits, typographic signs and CJK punctuation to ASCII. */
 function normalizeCharacters(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(/[！-～\s]/g, (character) => character.normalize('NFKC'))
     .replace(/[๐-๙]/g, (digit) => String(digit.charCodeAt(0) - THAI_ZERO_CODE))
     .replace(/[−‐‒–—ー]/g, '-')
     .replace(/。/g, '.')

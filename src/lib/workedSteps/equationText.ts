@@ -17,8 +17,10 @@ const {
   kelvinOffset,
 } = MOIST_AIR;
 
+/** Hyland–Wexler is written in the absolute temperature, `kelvin`. */
 export function writeSaturationPressure(
   t: string,
+  kelvin: string,
   temperature: number,
   method: CalculationMethod,
 ): string {
@@ -30,7 +32,11 @@ export function writeSaturationPressure(
     temperature <= TRIPLE_POINT
       ? '−5674.5359/θ + 6.3925247 − 9.677843e−3·θ + 6.2215701e−7·θ² + 2.0747825e−9·θ³ − 9.484024e−13·θ⁴ + 4.1635019·ln θ'
       : '−5800.2206/θ + 1.3914993 − 4.8640239e−2·θ + 4.1764768e−5·θ² − 1.4452093e−8·θ³ + 6.5459673·ln θ';
-  return `exp(${exponent}) / 1000; θ = ${t} + ${kelvinOffset}`;
+  return `exp(${exponent.replace(/θ/g, kelvin)}) / 1000`;
+}
+
+export function writeAbsoluteTemperature(t: string): string {
+  return `${t} + ${kelvinOffset}`;
 }
 
 export function writeHumidityRatio(pw: string, p: string): string {

@@ -1,3 +1,4 @@
+import { MOIST_AIR } from '../../constants/physics';
 import type { Formatter } from '../i18n/formatter';
 import { getVaporPressure } from '../psychrometrics/equations';
 import { METHODS } from '../psychrometrics/methods';
@@ -15,6 +16,9 @@ export const TERMS = {
   ah: { symbol: 'AH', unit: 'g/m³', decimals: 3 },
   h: { symbol: 'h', unit: 'kJ/kg', decimals: 3 },
   v: { symbol: 'v', unit: 'm³/kg', decimals: 5 },
+  tdbKelvin: { symbol: 'θ', unit: 'K', decimals: 3 },
+  twbKelvin: { symbol: 'θ', unit: 'K', decimals: 3 },
+  tdpKelvin: { symbol: 'θ', unit: 'K', decimals: 3 },
   pressure: { symbol: 'p', unit: 'kPa', decimals: 3 },
   pw: { symbol: 'pw', unit: 'kPa', decimals: 5 },
   pws: { symbol: 'pws(T)', unit: 'kPa', decimals: 5 },
@@ -39,6 +43,9 @@ export function formatTerms(air: AirProperties, context: CalculationContext): Te
   const values: Record<TermKey, number> = {
     ...air,
     tdp: air.tdp ?? 0,
+    tdbKelvin: air.tdb + MOIST_AIR.kelvinOffset,
+    twbKelvin: air.twb + MOIST_AIR.kelvinOffset,
+    tdpKelvin: (air.tdp ?? 0) + MOIST_AIR.kelvinOffset,
     pressure: context.pressureKPa,
     pw: getVaporPressure(air.w, context.pressureKPa),
     pws: getSaturationPressure(air.tdb),

@@ -1,7 +1,6 @@
 import type { TranslationKey } from '../../constants/translations';
 import { getPropertyLabel } from '../i18n/airText';
 import type { Formatter } from '../i18n/formatter';
-import { METHODS } from '../psychrometrics/methods';
 import {
   PARAM_KEYS,
   type AirProperties,
@@ -11,7 +10,7 @@ import {
   type ParamKey,
 } from '../psychrometrics/types';
 import { PARAM_QUANTITIES } from '../units/conversion';
-import * as equationText from './equationText';
+import { getEquations, type Equation } from './equations';
 import {
   TERMS,
   TERM_SYMBOLS,
@@ -19,79 +18,11 @@ import {
   localizeEquation,
   parenthesizeNegatives,
   type TermKey,
-  type TermTexts,
 } from './terms';
 
 /** One line of a step: the equation in symbols, the same with numbers, and its result. */
 export type WorkedLine = { formula?: string; substitution?: string; result: string };
 export type WorkedStep = { title: string; note?: string; isIterated: boolean; lines: WorkedLine[] };
-
-/** `term` = `write(...)`, where `write` gets either symbols or numbers. */
-type Equation = { term: TermKey; write: (terms: TermTexts) => string };
-
-function getEquations(
-  air: AirProperties,
-  context: CalculationContext,
-): {
-  saturationPressure: Equation;
-  /** From dry bulb and one property to the vapor pressure. */
-  toVaporPressure: Record<MoistureKey, Equation[]>;
-  /** From dry bulb and vapor pressure to one property. */
-  fromVaporPressure: Record<MoistureKey, Equation[]>;
-} {
-  const method = METHODS[context.method];
-  const fromRatio: Equation = {
-    term: 'pw',
-    write: (x) => equationText.writeVaporPressure(x.w, x.pressure),
-  };
-  const dewPoint: Equation = {
-    term: 'pw',
-    write: (x) => equationText.writeSaturationPressure(x.tdp, air.tdp ?? 0, method),
-  };
-  const wetBulb: Equation[] = [
-    {
-      term: 'wetBulbPws',
-      write: (x) => equationText.writeSaturationPressure(x.twb, air.twb, method),
-    },
-    { term: 'wetBulbWs', write: (x) => equationText.writeHumidityRatio(x.wetBulbPws, x.pressure) },
-    {
-      term: 'w',
-      write: (x) => equationText.writeRatioFromWetBulb(x.tdb, x.twb, x.wetBulbWs, air.twb, method),
-    },
-  ];
-  return {
-    saturationPressure: {
-      term: 'pws',
-      write: (x) => equationText.writeSaturationPressure(x.tdb, air.tdb, method),
-    },
-    toVaporPressure: {
-      rh: [{ term: 'pw', write: (x) => `${x.rh} · ${x.pws}` }],
-      tdp: [dewPoint],
-      w: [fromRatio],
-      ah: [
-        {
-          term: 'pw',
-          write: (x) => equationText.writeVaporPressureFromAbsoluteHumidity(x.tdb, x.ah),
-        },
-      ],
-      twb: [...wetBulb, fromRatio],
-      h: [{ term: 'w', write: (x) => equationText.writeRatioFromEnthalpy(x.tdb, x.h) }, fromRatio],
-      v: [
-        { term: 'w', write: (x) => equationText.writeRatioFromVolume(x.tdb, x.v, x.pressure) },
-        fromRatio,
-      ],
-    },
-    fromVaporPressure: {
-      w: [{ term: 'w', write: (x) => equationText.writeHumidityRatio(x.pw, x.pressure) }],
-      rh: [{ term: 'rh', write: (x) => `${x.pw} / ${x.pws}` }],
-      h: [{ term: 'h', write: (x) => equationText.writeEnthalpy(x.tdb, x.w) }],
-      v: [{ term: 'v', write: (x) => equationText.writeSpecificVolume(x.tdb, x.w, x.pressure) }],
-      ah: [{ term: 'ah', write: (x) => `1000 · ${x.w} / ${x.v}` }],
-      tdp: [dewPoint],
-      twb: wetBulb,
-    },
-  };
-}
 
 /** The order in which the remaining properties follow from the vapor pressure. */
 const DERIVATION_ORDER: MoistureKey[] = ['w', 'rh', 'h', 'v', 'ah', 'tdp', 'twb'];
@@ -161,9 +92,10 @@ export function buildWorkedSteps(
     ...(inputPair.includes('tdb')
       ? []
       : [createStep(getLabel('tdb'), [writeResult('tdb')], 'workedSteps.dryBulbNote')]),
-    createStep(translate('property.saturationPressure'), [
-      writeEquation(equations.saturationPressure),
-    ]),
+    createStep(
+      translate('property.saturationPressure'),
+      equations.saturationPressure.map(writeEquation),
+    ),
     ...moistureKeys.map((key) =>
       createStep(
         `${translate('property.vaporPressure')} ← ${getLabel(key)}`,

@@ -1,7 +1,7 @@
 import { DRY_BULB_RANGE } from '../../../constants/limits';
 import { getSaturationHumidityRatio } from '../../psychrometrics/vaporPressure';
 import { calculateLoadAtMassFlow, type Load } from '../load';
-import { completeStep, createStepFailure, type Inlet, type StepResult } from './step';
+import { completeStep, createStepFailure, isBelow, type Inlet, type StepResult } from './step';
 
 type CoolingDetails = { apparatusDewPoint: number; isDry: boolean; load: Load };
 
@@ -12,7 +12,7 @@ export function coolToTemperature(
   bypassFactor: number,
 ): StepResult<CoolingDetails> {
   const { air, massFlow, context } = inlet;
-  if (leavingTemperature > air.tdb) return createStepFailure('coolingTargetTooHigh');
+  if (isBelow(air.tdb, leavingTemperature)) return createStepFailure('coolingTargetTooHigh');
 
   const apparatusDewPoint = (leavingTemperature - bypassFactor * air.tdb) / (1 - bypassFactor);
   if (apparatusDewPoint < DRY_BULB_RANGE.minimum) return createStepFailure('coilTooCold');

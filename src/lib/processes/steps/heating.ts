@@ -1,8 +1,8 @@
 import { getDryBulbFromEnthalpy } from '../../psychrometrics/equations';
-import { completeStep, createStepFailure, type Inlet, type StepResult } from './step';
+import { completeStep, createStepFailure, isBelow, type Inlet, type StepResult } from './step';
 
 export function heatToTemperature(inlet: Inlet, leavingTemperature: number): StepResult {
-  if (leavingTemperature < inlet.air.tdb) return createStepFailure('heatingTargetTooLow');
+  if (isBelow(leavingTemperature, inlet.air.tdb)) return createStepFailure('heatingTargetTooLow');
   return completeStep(inlet, leavingTemperature, 'w', inlet.air.w);
 }
 

@@ -2,7 +2,7 @@ import { STEAM_ENTHALPY } from '../../../constants/physics';
 import { getDryBulbFromEnthalpy, getVaporPressure } from '../../psychrometrics/equations';
 import { findFirstRoot } from '../../psychrometrics/rootFinder';
 import { getVaporPressureAt } from '../../psychrometrics/vaporPressure';
-import { completeStep, createStepFailure, type Inlet, type StepResult } from './step';
+import { completeStep, createStepFailure, isBelow, type Inlet, type StepResult } from './step';
 
 /** g/kg, the unit of the search for a relative-humidity target. */
 const MAX_STEAM_DOSE = 500;
@@ -13,14 +13,14 @@ function getLeavingTemperature({ air }: Inlet, leavingRatio: number): number {
 }
 
 export function humidifyToRatio(inlet: Inlet, targetRatio: number): StepResult {
-  if (targetRatio < inlet.air.w) return createStepFailure('humidityTargetTooLow');
+  if (isBelow(targetRatio, inlet.air.w)) return createStepFailure('humidityTargetTooLow');
   return completeStep(inlet, getLeavingTemperature(inlet, targetRatio), 'w', targetRatio);
 }
 
 export function humidifyToRelativeHumidity(inlet: Inlet, targetRh: number): StepResult {
   const { air, context } = inlet;
-  if (targetRh < air.rh) return createStepFailure('humidityTargetTooLow');
-  if (targetRh === air.rh) return humidifyToRatio(inlet, air.w);
+  if (isBelow(targetRh, air.rh)) return createStepFailure('humidityTargetTooLow');
+  if (!isBelow(air.rh, targetRh)) return humidifyToRatio(inlet, air.w);
 
   const dose = findFirstRoot(
     (gramsPerKg) => {

@@ -7,6 +7,8 @@ import type {
   SolveError,
 } from '../../psychrometrics/types';
 
+const TARGET_TOLERANCE = 1e-7;
+
 /** The air that enters a step, with its dry-air mass flow in kg/s. */
 export type Inlet = { air: AirProperties; massFlow: number; context: CalculationContext };
 
@@ -35,6 +37,11 @@ export type StepResult<Details = unknown> =
       /** kg/h added to the air stream; negative when removed. */
       waterFlow: number;
     } & Details);
+
+/** True if `value` is below `reference` by more than solver error, in any of the steps' units. */
+export function isBelow(value: number, reference: number): boolean {
+  return value < reference - TARGET_TOLERANCE;
+}
 
 export function createStepFailure(code: Exclude<StepError['code'], 'noState'>): StepFailure {
   return { ok: false, error: { code } };

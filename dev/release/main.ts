@@ -1,0 +1,5 @@
+import { checkBundles } from './bundles';
+import { checkNativeProjects } from './nativeProjects';
+
+checkBundles('dist/export');
+checkNativeProjects();

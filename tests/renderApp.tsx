@@ -1,0 +1,110 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { createDeviceLocale, createFakeServices } from '../dev/fakes/fakeServices';
+import { storeSample } from '../dev/samples/sampleStorage';
+import { AppStoreContext } from '../src/hooks/useAppStore';
+import { createAppStore } from '../src/store/createAppStore';
+
+const CHART_SIZE = { width: 390, height: 560 };
+
+/** Runs pending promises and timers, and lays out charts, which Jest does not do by itself. */
+export async function settle() {
+  await act(() => jest.advanceTimersByTimeAsync(50));
+  for (const frame of screen.queryAllByTestId('chart-frame')) {
+    fireEvent(frame, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...CHART_SIZE } } });
+  }
+}
+
+/** Starts the whole app on fake services, as `registerApp` does on a device. */
+export async function renderApp({ url = '/', locale = 'en-GB', sample = {}, ...overrides } = {}) {
+  const services = createFakeServices({
+    storage: storeSample(sample),
+    deviceLocales: [createDeviceLocale(locale)],
+    ...overrides,
+  });
+  const store = createAppStore(services);
+  await store.actions.hydrate();
+
+  renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({ children }) => (
+      <AppStoreContext.Provider value={store}>{children}</AppStoreContext.Provider>
+    ),
+  });
+  act(() => void store.actions.checkEntitlement());
+  await settle();
+  return { services, store };
+}
+
+export async function restartApp({ storage }, options = {}) {
+  await settle();
+  screen.unmount();
+  return renderApp({ storage, ...options });
+}
+
+/** Finds a control by its accessibility label or, failing that, its text. The last match is topmost. */
+export function getControl(name) {
+  return screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1);
+}
+
+export async function press(...names) {
+  for (const name of names) {
+    fireEvent.press(getControl(name));
+    await settle();
+  }
+}
+
+export async function openTab(name) {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await settle();
+}
+
+export function getField(label) {
+  return screen.getAllByLabelText(label).find((element) => element.type === 'TextInput');
+}
+
+/** Types each text into the field with that label. */
+export async function fill(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel))
+    fireEvent.changeText(getField(label), text);
+  await settle();
+}
+
+export async function submit(label) {
+  fireEvent(getField(label), 'submitEditing');
+  await settle();
+}
+
+/** Changes the selector that shows `currentLabel`, in the English interface. */
+export function selectProperty(currentLabel, propertyName) {
+  return press(`Change property: ${currentLabel}`, new RegExp(`^${propertyName}, `));
+}
+
+/** Asserts that figures are on screen, each written as "Label: value unit". */
+export function expectFigures(...figures) {
+  for (const figure of figures) expect(screen.getAllByLabelText(figure)).not.toHaveLength(0);
+}
+
+/** The number of the first figure labeled `label`, in the English interface. */
+export function readFigure(label) {
+  const { props } = screen.getAllByLabelText(new RegExp(`^${label}: [−\\d]`))[0];
+  const [number] = (props.accessibilityLabel ?? props['aria-label'])
+    .slice(label.length + 2)
+    .split(' ');
+  return Number(number.replace('−', '-').replace(/,/g, ''));
+}
+
+/** The texts that the visible charts draw. */
+export function listChartTexts() {
+  return screen
+    .getAllByTestId('chart-frame')
+    .flatMap((frame) => frame.findAll((element) => element.type === 'RNSVGTSpan'))
+    .map((element) => element.props.content);
+}
+
+export async function saveState(label, dryBulb, humidity) {
+  await openTab('Calculator');
+  await fill({ 'Dry bulb': dryBulb, 'Relative humidity': humidity });
+  await press('Save state');
+  await fill({ Label: label });
+  await press('Save');
+}

@@ -65,6 +65,7 @@ const config: ExpoConfig = {
       ...(isDevelopmentBuild ? [] : ['android.permission.INTERNET']),
     ],
   },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: LOCALES }],

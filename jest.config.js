@@ -10,7 +10,9 @@ const ES_MODULE_PACKAGES = [
 ];
 
 function createProject(platform, testMatch) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  // Compiles as Metro does for the phone, with the React Compiler.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  const babel = ['babel-jest', { caller }];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -23,7 +25,7 @@ function createProject(platform, testMatch) {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [
       `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',

@@ -14,5 +14,6 @@ module.exports = {
   icon: '../assets/icon.png',
   ios: { bundleIdentifier: ios.bundleIdentifier, supportsTablet: ios.supportsTablet },
   android: { package: android.package },
+  experiments: rootConfig.experiments,
   platforms: ['ios', 'android', 'web'],
 };

@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import { createDeviceLocale, createFakeServices } from '../dev/fakes/fakeServices';
 import { storeSample } from '../dev/samples/sampleStorage';
 import { AppStoreContext } from '../src/hooks/useAppStore';
@@ -15,7 +16,13 @@ export async function settle() {
 }
 
 /** Starts the whole app on fake services, as `registerApp` does on a device. */
-export async function renderApp({ url = '/', locale = 'en-GB', sample = {}, ...overrides } = {}) {
+export async function renderApp({
+  url = '/',
+  locale = 'en-GB',
+  sample = {},
+  onCommit = () => undefined,
+  ...overrides
+} = {}) {
   const services = createFakeServices({
     storage: storeSample(sample),
     deviceLocales: [createDeviceLocale(locale)],
@@ -27,7 +34,11 @@ export async function renderApp({ url = '/', locale = 'en-GB', sample = {}, ...o
   renderRouter('./app', {
     initialUrl: url,
     wrapper: ({ children }) => (
-      <AppStoreContext.Provider value={store}>{children}</AppStoreContext.Provider>
+      <AppStoreContext.Provider value={store}>
+        <Profiler id="app" onRender={onCommit}>
+          {children}
+        </Profiler>
+      </AppStoreContext.Provider>
     ),
   });
   act(() => void store.actions.checkEntitlement());

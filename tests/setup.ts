@@ -1,4 +1,8 @@
 import * as fc from 'fast-check';
+import { Dimensions } from 'react-native';
+
+// The presets default to a tablet-sized window at twice the font size.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 fc.configureGlobal({ seed: 20270111, numRuns: 200 });
 

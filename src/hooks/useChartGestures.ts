@@ -71,6 +71,7 @@ export function useChartGestures({
       .maxPointers(1)
       .minDistance(MIN_DRAG_DISTANCE)
       .onUpdate(({ x, y }) => {
+        'worklet';
         const point =
           activeTransformCount.get() === 0
             ? locateDragPoint({ x, y }, projection, saturationTable)
@@ -81,6 +82,7 @@ export function useChartGestures({
         scheduleOnRN(onDrag, point);
       })
       .onEnd((_event, isCompleted) => {
+        'worklet';
         const point = dragPoint.get();
         if (isCompleted && point) scheduleOnRN(onRelease, point);
         else cancelDrag();
@@ -90,6 +92,7 @@ export function useChartGestures({
       .withTestId('chart-pinch')
       .onStart(startTransform)
       .onChange(({ scaleChange, focalX, focalY }) => {
+        'worklet';
         const { scale, x, y } = transform.get();
         const factor = Math.min(scaleChange, maxScale / scale);
         transform.set({
@@ -106,6 +109,7 @@ export function useChartGestures({
       .averageTouches(true)
       .onStart(startTransform)
       .onChange(({ changeX, changeY }) => {
+        'worklet';
         const { scale, x, y } = transform.get();
         transform.set({ scale, x: x + changeX, y: y + changeY });
       })
@@ -115,6 +119,7 @@ export function useChartGestures({
       .withTestId('chart-tap')
       .maxDistance(MIN_DRAG_DISTANCE)
       .onEnd(({ x, y }, isCompleted) => {
+        'worklet';
         if (isCompleted) scheduleOnRN(onTap, { x, y });
       });
 

@@ -20,6 +20,16 @@ type ChartViewControls = {
 /** Large enough that the half-pixel tolerance of `isInsidePlot` is negligible. */
 const NOMINAL_SIZE = { width: 1000, height: 1000 };
 
+/** A point released on the border is rounded to display precision, which can move it just outside. */
+function addRoundingMargin({ temperatureMin, temperatureMax, wMin, wMax }: ChartView): ChartView {
+  return {
+    temperatureMin: temperatureMin - 0.1,
+    temperatureMax: temperatureMax + 0.1,
+    wMin: wMin - 5e-5,
+    wMax: wMax + 5e-5,
+  };
+}
+
 function fitSubject({ layout, content, context, currentPoint }: ChartSubject): ChartView {
   return fitView(
     [...listContentPoints(content), ...(currentPoint ? [currentPoint] : [])],
@@ -31,7 +41,7 @@ function fitSubject({ layout, content, context, currentPoint }: ChartSubject): C
 /** A change of layout or pressure needs a new view; new data needs one only if it is out of view. */
 function needsNewView(view: ChartView, previous: ChartSubject, next: ChartSubject): boolean {
   if (previous.layout !== next.layout || previous.context !== next.context) return true;
-  const projection = createProjection(next.layout, view, NOMINAL_SIZE);
+  const projection = createProjection(next.layout, addRoundingMargin(view), NOMINAL_SIZE);
   const changedPoints = [
     ...(previous.content === next.content ? [] : listContentPoints(next.content)),
     ...(next.currentPoint && previous.currentPoint !== next.currentPoint

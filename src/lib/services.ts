@@ -19,7 +19,7 @@ export type KeyValueStorage = {
   setItem: (key: string, value: string) => Promise<void>;
 };
 
-export type PurchaseResult = { isUnlocked: true } | { isUnlocked: false; reason: string };
+type PurchaseResult = { isUnlocked: true } | { isUnlocked: false; reason: string };
 
 /** Both calls reject when the app store is unreachable. */
 export type Entitlement = {

@@ -116,6 +116,8 @@ export function createInitialState({ deviceLocales }: ActionContext['services'])
     hasWriteFailure: false,
     defaultInputs: createDefaultInputs(settings.units),
     drafts: {},
+    openedResultIds: {},
+    lastSavedIds: [],
     reportHeading: null,
     appStoreStatus: 'pending',
     purchaseRefusalReason: null,

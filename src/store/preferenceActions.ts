@@ -1,7 +1,7 @@
 import type { TranslationKey } from '../constants/translations';
 import type { ChartLayer } from '../lib/chart/types';
 import type { Settings } from '../lib/storage/recordSchemas';
-import { screenInputsSchema, type ScreenInputs } from '../lib/storage/toolSchemas';
+import { screenInputsSchema, type ScreenInputs, type ToolKind } from '../lib/storage/toolSchemas';
 import type { Draft } from '../lib/units/draft';
 import type { StateDraft } from '../lib/units/stateDraft';
 import { selectSettings } from './selectors';
@@ -13,6 +13,7 @@ export type PreferenceActions = {
   /** Keeps `draft` until the app closes and, if it is valid, across restarts. */
   setDraft: (draft: Draft<ScreenInputs>) => void;
   setCalculatorInput: (air: StateDraft) => void;
+  setOpenedResult: (kind: ToolKind, resultId: string | null) => void;
   setReportHeading: (reportHeading: ReportHeading) => void;
   setNotice: (notice: TranslationKey | null) => void;
 };
@@ -44,6 +45,8 @@ export function createPreferenceActions({
     },
     setDraft,
     setCalculatorInput: (air) => setDraft({ kind: 'calculator', air }),
+    setOpenedResult: (kind, resultId) =>
+      setState({ openedResultIds: { ...getState().openedResultIds, [kind]: resultId } }),
     setReportHeading: (reportHeading) => setState({ reportHeading }),
     setNotice: (notice) => setState({ notice }),
   };

@@ -6,7 +6,13 @@ import type { StateInput } from '../lib/psychrometrics/types';
 import { findDependentResults } from '../lib/records/references';
 import { describeResult } from '../lib/results/describeResult';
 import { RESULT_LAYERS } from '../lib/results/projectChart';
-import type { Caption, LimitSet, SavedResult, SavedState } from '../lib/storage/recordSchemas';
+import type {
+  Caption,
+  Collections,
+  LimitSet,
+  SavedResult,
+  SavedState,
+} from '../lib/storage/recordSchemas';
 import type { ToolInputs } from '../lib/storage/toolSchemas';
 import { selectEnvironment, selectProjectId, selectSettings } from './selectors';
 import type { ActionContext } from './state';
@@ -40,7 +46,7 @@ function removeRecord<T extends RecordBase>(records: T[], id: string): T[] {
   return records.filter((record) => record.id !== id);
 }
 
-export function createRecordActions({ getState, commit }: ActionContext): RecordActions {
+export function createRecordActions({ getState, setState, commit }: ActionContext): RecordActions {
   const getStates = (): SavedState[] => getState().collections.states;
   const getResults = (): SavedResult[] => getState().collections.results;
   const getLimitSets = (): LimitSet[] => getState().collections.limitSets;
@@ -59,13 +65,24 @@ export function createRecordActions({ getState, commit }: ActionContext): Record
     return [...getStates(), { ...createRecordBase(), ...caption, input }];
   }
 
+  /** Commits changes whose states and results each end with a new record. */
+  function commitNewRecords(changes: Partial<Collections>): boolean {
+    if (!commit(changes)) return false;
+    setState({
+      lastSavedIds: [changes.states, changes.results].flatMap(
+        (records) => records?.[records.length - 1]?.id ?? [],
+      ),
+    });
+    return true;
+  }
+
   function removeDependents(id: string): SavedResult[] {
     const dependents = new Set(findDependentResults(getResults(), id));
     return getResults().filter((result) => !dependents.has(result));
   }
 
   return {
-    saveState: (input, caption) => commit({ states: appendState(input, caption) }),
+    saveState: (input, caption) => commitNewRecords({ states: appendState(input, caption) }),
     updateState: (id, caption) =>
       commit({ states: updateRecord<SavedState>(getStates(), id, caption) }),
     deleteState: (id) =>
@@ -74,7 +91,7 @@ export function createRecordActions({ getState, commit }: ActionContext): Record
       const resultingAir = describeResult(inputs, selectEnvironment(getState()))?.resultingAir;
       const settings = selectSettings(getState());
       const layer = RESULT_LAYERS[inputs.kind];
-      return commit({
+      return commitNewRecords({
         ...(resultingAir && {
           states: appendState(createHumidityRatioInput(resultingAir), caption),
         }),

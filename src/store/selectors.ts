@@ -10,7 +10,7 @@ import { buildReportData, type ReportData } from '../lib/report/reportData';
 import { createLayerZones, createProjectChart } from '../lib/results/projectChart';
 import type { Environment } from '../lib/results/summary';
 import type { Project, Settings } from '../lib/storage/recordSchemas';
-import type { InputsOf, ScreenKind } from '../lib/storage/toolSchemas';
+import { screenInputsSchema, type InputsOf, type ScreenKind } from '../lib/storage/toolSchemas';
 import { completeStateDraft } from '../lib/units/stateDraft';
 import type { AppState, DraftOf } from './state';
 
@@ -47,6 +47,15 @@ export function selectLastInputs<Kind extends ScreenKind>(
 
 export function selectDraft<Kind extends ScreenKind>(state: AppState, kind: Kind): DraftOf<Kind> {
   return state.drafts[kind] ?? (selectLastInputs(state, kind) as DraftOf<Kind>);
+}
+
+/** The draft as inputs that can be saved; the last valid inputs while it is invalid. */
+export function selectValidInputs<Kind extends ScreenKind>(
+  state: AppState,
+  kind: Kind,
+): InputsOf<Kind> {
+  const inputs = screenInputsSchema.safeParse(selectDraft(state, kind)).data;
+  return (inputs as InputsOf<Kind> | undefined) ?? selectLastInputs(state, kind);
 }
 
 export const selectFormatter = createAppSelector(
@@ -103,7 +112,7 @@ export const selectCalculatorAir = createAppSelector(
   },
 );
 
-export const selectLayerZones = createAppSelector(
+const selectLayerZones = createAppSelector(
   [
     (state) => selectSettings(state).chartLayers,
     (state) => selectLastInputs(state, 'roomCheck'),
@@ -112,7 +121,7 @@ export const selectLayerZones = createAppSelector(
   createLayerZones,
 );
 
-export const selectProjectChart = createAppSelector(
+const selectProjectChart = createAppSelector(
   [
     (state) => selectSettings(state).chartLayers,
     selectResults,

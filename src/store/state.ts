@@ -3,7 +3,7 @@ import type { TranslationKey } from '../constants/translations';
 import type { DeviceLocale, Services } from '../lib/services';
 import type { LoadFault } from '../lib/storage/collection';
 import type { CollectionName, Collections } from '../lib/storage/recordSchemas';
-import type { InputsOf, ScreenKind } from '../lib/storage/toolSchemas';
+import type { InputsOf, ScreenKind, ToolKind } from '../lib/storage/toolSchemas';
 import type { Draft } from '../lib/units/draft';
 
 export type DraftOf<Kind extends ScreenKind> = Draft<InputsOf<Kind>>;
@@ -22,6 +22,10 @@ export type AppState = {
   defaultInputs: { [Kind in ScreenKind]: InputsOf<Kind> };
   /** What has been typed since launch, valid or not. */
   drafts: { [Kind in ScreenKind]?: DraftOf<Kind> };
+  /** The saved result that a tool's draft was loaded from, and that Update replaces. */
+  openedResultIds: Partial<Record<ToolKind, string | null>>;
+  /** The records that the latest save created. */
+  lastSavedIds: string[];
   reportHeading: ReportHeading | null;
   appStoreStatus: 'pending' | 'answered' | 'unreachable';
   purchaseRefusalReason: string | null;

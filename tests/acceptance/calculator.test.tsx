@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { createFakeEntitlement } from '../../dev/fakes/entitlement';
 import * as stateDraft from '../../src/lib/units/stateDraft';
 import {
@@ -111,6 +112,16 @@ describe('Calculator', () => {
     await press('Retry');
     expectFigures('Dry bulb: 30.0 °C');
   });
+});
+
+test('while the keyboard is open, a tool shows its result and Done above it', async () => {
+  const keyboardState = jest.mocked(useKeyboardState);
+  const closedKeyboard = keyboardState.getMockImplementation();
+  keyboardState.mockImplementation((selector) => selector({ isVisible: true, height: 291 }));
+  await renderApp({ url: '/tools/coil' });
+  keyboardState.mockImplementation(closedKeyboard);
+  expect(screen.getByText('Total cooling 32.33 kW')).toBeOnTheScreen();
+  expect(getControl('Done')).toBeOnTheScreen();
 });
 
 describe('Settings', () => {

@@ -132,6 +132,18 @@ test('a pinch zooms on release, and the fit button restores the view', async () 
   expect(getTemperatureSpan()).toBe(initialSpan);
 });
 
+test('a release on the border of a zoomed view keeps the view', async () => {
+  await renderChart();
+  await press('Zoom in', 'Zoom in');
+  const expected = getView();
+  for (const x of [-50, 1000])
+    await performGesture('chart-drag', [
+      { x, y: 1000 },
+      { x, y: 1000 },
+    ]);
+  expect(getView()).toEqual(expected);
+});
+
 test('two fingers pan the view', async () => {
   await renderChart();
   const { temperatureMin } = getView();

@@ -222,6 +222,12 @@ describe('results in Saved', () => {
     expectFigures(/^Cooling coil CC-1, Total cooling 64\.6/);
   });
 
+  test('a tool opened from the list does not offer to update an earlier result', async () => {
+    await renderResults();
+    await press(/^Cooling coil CC-1, /, 'Back', 'Coil');
+    expect(screen.queryByText('Update')).toBeNull();
+  });
+
   test('a result can be renamed', async () => {
     await renderResults();
     await press('Actions: Mixing box', 'Edit label and note');

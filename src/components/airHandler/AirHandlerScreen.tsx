@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { MAX_STEP_COUNT } from '../../constants/limits';
 import { STANDARD_AIR_DENSITY } from '../../constants/physics';
-import { useFormatter } from '../../hooks/useAppStore';
+import { useAppStore, useFormatter } from '../../hooks/useAppStore';
 import { useTool } from '../../hooks/useTool';
 import { runDraftChain } from '../../lib/results/airHandlerChain';
 import {
@@ -10,6 +10,9 @@ import {
   type TemplateName,
 } from '../../lib/results/airHandlerTemplates';
 import { createChainChart } from '../../lib/results/describeAirHandler';
+import type { Step } from '../../lib/storage/stepSchemas';
+import type { Draft } from '../../lib/units/draft';
+import { selectDraft } from '../../store/selectors';
 import { MiniChart } from '../chart/MiniChart';
 import { Button, ButtonRow } from '../controls/Button';
 import { FormCard, RowCard, SectionTitle } from '../controls/Card';
@@ -47,12 +50,19 @@ function TemplateList({ onPick }: { onPick: (name: TemplateName) => void }): Rea
 
 export function AirHandlerScreen(): ReactElement {
   const { translate, formatQuantity } = useFormatter();
+  const { getState } = useAppStore();
   const tool = useTool('airHandler');
   const { draft, updateDraft, environment } = tool;
   const { steps } = draft;
-  const menus = useStepMenus(tool);
+  const menus = useStepMenus(steps, updateDraft);
   const runs = runDraftChain(draft, environment);
   const isEmpty = steps.length === 0;
+
+  // Reads the current steps when called, so that typing in one card does not render the others' fields.
+  function replaceStep(changed: Draft<Step>): void {
+    const currentSteps = selectDraft(getState(), 'airHandler').steps;
+    updateDraft({ steps: currentSteps.map((step) => (step.id === changed.id ? changed : step)) });
+  }
 
   return (
     <ToolScreen
@@ -61,10 +71,9 @@ export function AirHandlerScreen(): ReactElement {
       placeholder={isEmpty && <TemplateList onPick={(name) => updateDraft(createTemplate(name))} />}
     >
       <StateSourceCard
-        name="startingAir"
         label={translate('air.starting')}
         source={draft.startingAir}
-        onChange={updateDraft}
+        onChange={(startingAir) => updateDraft({ startingAir })}
       />
       <FormCard>
         <AirflowField
@@ -88,21 +97,16 @@ export function AirHandlerScreen(): ReactElement {
           onChange={(airflowBasis) => updateDraft({ airflowBasis })}
         />
       </FormCard>
-      {steps.map((step, index) => {
-        const output = runs[index]?.output;
-        return (
-          <StepCard
-            key={step.id}
-            step={step}
-            number={index + 1}
-            run={runs[index]}
-            onChange={(changed) =>
-              updateDraft({ steps: steps.map((other) => (other === step ? changed : other)) })
-            }
-            onOpenMenu={() => menus.openStepMenu(index, output?.ok ? output.leavingAir : null)}
-          />
-        );
-      })}
+      {steps.map((step, index) => (
+        <StepCard
+          key={step.id}
+          step={step}
+          index={index}
+          run={runs[index]}
+          onChange={replaceStep}
+          onOpenMenu={menus.openStepMenu}
+        />
+      ))}
       {!menus.canAddStep && (
         <Message text={translate('airHandler.stepLimit', { maximum: MAX_STEP_COUNT })} />
       )}

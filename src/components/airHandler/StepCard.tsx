@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAppState } from '../../hooks/useAppStore';
+import { useAppState, useFormatter } from '../../hooks/useAppStore';
 import { summarizeAir } from '../../lib/i18n/airText';
 import type { StepRun } from '../../lib/results/airHandlerChain';
 import { describeStepRun } from '../../lib/results/describeAirHandler';
@@ -50,31 +50,13 @@ function StepOutcome({ run, title }: { run: StepRun | undefined; title: string }
   );
 }
 
-type Props = {
-  step: Draft<Step>;
-  number: number;
-  run: StepRun | undefined;
-  onChange: (step: Draft<Step>) => void;
-  onOpenMenu: () => void;
-};
+type FieldsProps = { step: Draft<Step>; title: string; onChange: (step: Draft<Step>) => void };
 
-export function StepCard({ step, number, run, onChange, onOpenMenu }: Props): ReactElement {
-  const { translate } = useAppState(selectEnvironment).formatter;
+function StepFields({ step, title, onChange }: FieldsProps): ReactElement {
+  const { translate } = useFormatter();
   const { fields, secondAirLabel } = getStepDefinition(step.kind);
-  const name = translate(`stepKind.${step.kind}`);
-  const title = `${number}. ${name}`;
   return (
-    <FormCard
-      title={name}
-      leading={<NumberBadge number={number} />}
-      action={
-        <IconButton
-          icon="dots-vertical"
-          label={`${translate('common.actions')}: ${title}`}
-          onPress={onOpenMenu}
-        />
-      }
-    >
+    <>
       {'target' in step && (
         <SegmentedControl
           label={title}
@@ -100,6 +82,33 @@ export function StepCard({ step, number, run, onChange, onOpenMenu }: Props): Re
           onChange={(secondAir) => onChange({ ...step, secondAir })}
         />
       )}
+    </>
+  );
+}
+
+type Props = Omit<FieldsProps, 'title'> & {
+  index: number;
+  run: StepRun | undefined;
+  onOpenMenu: (index: number) => void;
+};
+
+export function StepCard({ step, index, run, onChange, onOpenMenu }: Props): ReactElement {
+  const { translate } = useFormatter();
+  const name = translate(`stepKind.${step.kind}`);
+  const title = `${index + 1}. ${name}`;
+  return (
+    <FormCard
+      title={name}
+      leading={<NumberBadge number={index + 1} />}
+      action={
+        <IconButton
+          icon="dots-vertical"
+          label={`${translate('common.actions')}: ${title}`}
+          onPress={() => onOpenMenu(index)}
+        />
+      }
+    >
+      <StepFields step={step} title={title} onChange={onChange} />
       <StepOutcome run={run} title={title} />
     </FormCard>
   );

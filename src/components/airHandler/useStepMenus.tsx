@@ -1,12 +1,14 @@
 import { MAX_STEP_COUNT } from '../../constants/limits';
-import { useActions, useFormatter } from '../../hooks/useAppStore';
+import { useAppStore, useFormatter } from '../../hooks/useAppStore';
 import { useOverlay } from '../../hooks/useOverlay';
 import type { Tool } from '../../hooks/useTool';
 import { createHumidityRatioInput } from '../../lib/psychrometrics/solveAirState';
-import type { AirProperties } from '../../lib/psychrometrics/types';
+import { runDraftChain } from '../../lib/results/airHandlerChain';
 import { createStep } from '../../lib/results/airHandlerTemplates';
 import { STEP_KINDS } from '../../lib/results/stepDefinitions';
-import type { StepKind } from '../../lib/storage/stepSchemas';
+import type { Step, StepKind } from '../../lib/storage/stepSchemas';
+import type { Draft } from '../../lib/units/draft';
+import { selectDraft, selectEnvironment } from '../../store/selectors';
 import type { IconName } from '../controls/Icon';
 import type { ListRowProps } from '../controls/ListRow';
 import { ConfirmDialog, DeleteDialog } from '../overlays/ConfirmDialog';
@@ -27,14 +29,17 @@ const STEP_ICONS: Record<StepKind, IconName> = {
 type StepMenus = {
   canAddStep: boolean;
   openAddMenu: () => void;
-  openStepMenu: (index: number, leavingAir: AirProperties | null) => void;
+  openStepMenu: (index: number) => void;
   confirmClear: () => void;
 };
 
 /** The sheets that add, reorder, save and remove the steps of an air handler. */
-export function useStepMenus({ draft: { steps }, updateDraft }: Tool<'airHandler'>): StepMenus {
+export function useStepMenus(
+  steps: Draft<Step>[],
+  updateDraft: Tool<'airHandler'>['updateDraft'],
+): StepMenus {
   const { translate } = useFormatter();
-  const { setNotice } = useActions();
+  const { getState, actions } = useAppStore();
   const overlay = useOverlay();
 
   function openAddMenu(): void {
@@ -47,7 +52,7 @@ export function useStepMenus({ draft: { steps }, updateDraft }: Tool<'airHandler
     overlay.open(<MenuSheet title={translate('airHandler.addStep')} items={items} />);
   }
 
-  function openStepMenu(index: number, leavingAir: AirProperties | null): void {
+  function openStepMenu(index: number): void {
     const step = steps[index];
     if (!step) return;
     const name = translate(`stepKind.${step.kind}`);
@@ -58,12 +63,16 @@ export function useStepMenus({ draft: { steps }, updateDraft }: Tool<'airHandler
       });
 
     const items: ListRowProps[] = [];
-    if (leavingAir) {
+    const output = runDraftChain(
+      selectDraft(getState(), 'airHandler'),
+      selectEnvironment(getState()),
+    )[index]?.output;
+    if (output?.ok) {
       const sheet = (
         <SaveStateSheet
-          input={createHumidityRatioInput(leavingAir)}
+          input={createHumidityRatioInput(output.leavingAir)}
           label={name}
-          onSaved={() => setNotice('airHandler.stateSaved')}
+          onSaved={() => actions.setNotice('airHandler.stateSaved')}
         />
       );
       items.push({

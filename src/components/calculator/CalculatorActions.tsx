@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useAppStore, useFormatter } from '../../hooks/useAppStore';
 import { useOverlay } from '../../hooks/useOverlay';
-import { selectCalculatorAir, selectLastInputs } from '../../store/selectors';
+import { selectCalculatorAir, selectValidInputs } from '../../store/selectors';
 import { Button, ButtonRow } from '../controls/Button';
 import { LinkButton } from '../controls/LinkButton';
 import { SaveStateSheet } from '../saved/SaveStateSheet';
@@ -23,7 +23,7 @@ export const CalculatorFooter = memo(function CalculatorFooter({
   const openSaveSheet = (): void =>
     overlay.open(
       <SaveStateSheet
-        input={selectLastInputs(getState(), 'calculator').air}
+        input={selectValidInputs(getState(), 'calculator').air}
         onSaved={() => router.navigate('/saved?section=states')}
       />,
     );

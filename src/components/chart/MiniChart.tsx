@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppState, useFormatter } from '../../hooks/useAppStore';
 import { useColors } from '../../hooks/useColors';
@@ -17,12 +17,7 @@ type Props = { content?: ChartContent; point?: ChartPoint | null; height?: numbe
 
 const WIDE_HEIGHT = 380;
 
-/** A small chart fitted to `content` and `point`. Moving `point` inside the view redraws no line. */
-export function MiniChart({
-  content = EMPTY_CHART_CONTENT,
-  point = null,
-  height = 160,
-}: Props): ReactElement {
+function FittedChart({ content, point, height }: Required<Props>): ReactElement {
   const formatter = useFormatter();
   const colors = useColors();
   const context = useAppState(selectContext);
@@ -79,6 +74,17 @@ export function MiniChart({
       </View>
     </Card>
   );
+}
+
+/** A small chart fitted to `content` and `point`. It follows in a later render, so the numbers never wait for it. */
+export function MiniChart({
+  content = EMPTY_CHART_CONTENT,
+  point = null,
+  height = 160,
+}: Props): ReactElement {
+  const deferredContent = useDeferredValue(content);
+  const deferredPoint = useDeferredValue(point);
+  return <FittedChart content={deferredContent} point={deferredPoint} height={height} />;
 }
 
 const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

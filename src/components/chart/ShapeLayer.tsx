@@ -4,18 +4,19 @@ import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { FONTS } from '../../constants/theme';
 import type { Shape, Size } from '../../lib/chart/types';
 
-function renderShape(shape: Shape, index: number): ReactElement {
+/** A shape's fields are primitives, so a shape that a rebuild leaves unchanged does not render. */
+const ShapeElement = memo(function ShapeElement(shape: Shape): ReactElement {
   if (shape.type === 'path') {
     const { type, ...attributes } = shape;
-    return <Path key={index} fill="none" {...attributes} />;
+    return <Path fill="none" {...attributes} />;
   }
   const { type, text, isBold, ...attributes } = shape;
   return (
-    <SvgText key={index} fontFamily={isBold ? FONTS.semibold : FONTS.regular} {...attributes}>
+    <SvgText fontFamily={isBold ? FONTS.semibold : FONTS.regular} {...attributes}>
       {text}
     </SvgText>
   );
-}
+});
 
 /** Memoized, because Android redraws the whole SVG on any change. */
 export const ShapeLayer = memo(function ShapeLayer({
@@ -26,7 +27,9 @@ export const ShapeLayer = memo(function ShapeLayer({
   return (
     <View aria-hidden style={styles.layer}>
       <Svg width={width} height={height}>
-        {shapes.map(renderShape)}
+        {shapes.map((shape, index) => (
+          <ShapeElement key={index} {...shape} />
+        ))}
       </Svg>
     </View>
   );

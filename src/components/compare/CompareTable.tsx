@@ -32,8 +32,10 @@ export function CompareTable({
     `${second.number} · ${second.label}`,
     formatter.translate('compare.change'),
   ];
-  // RH names its convention if either state is below freezing; the two dew points keep the plain name.
-  const freezingAir = [first.air, second.air].find((air) => air && air.tdb < 0) ?? null;
+  const states = [first.air, second.air].filter((air) => air !== null);
+  // RH names its convention if either state is below freezing; "frost point" must hold for both.
+  const [wetterAir = null] = states.sort((one, other) => other.w - one.w);
+  const freezingAir = states.find(({ tdb }) => tdb < 0) ?? null;
 
   return (
     <RowCard>
@@ -53,7 +55,12 @@ export function CompareTable({
       </View>
       {PARAM_KEYS.map((key) => {
         const quantity = PARAM_QUANTITIES[key];
-        const label = getPropertyLabel(key, key === 'rh' ? freezingAir : null, method, formatter);
+        const label = getPropertyLabel(
+          key,
+          key === 'rh' ? freezingAir : wetterAir,
+          method,
+          formatter,
+        );
         const { symbol } = formatter.units[quantity];
         const values = [first, second].map(({ air }) =>
           formatter.formatValue(quantity, air?.[key] ?? null),

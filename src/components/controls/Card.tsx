@@ -88,7 +88,10 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 2,
+    // The action wins over the enlarged touch target of a selector below it; the title yields to it.
+    zIndex: 1,
+    pointerEvents: 'box-none',
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, pointerEvents: 'none' },
   sectionTitle: { marginTop: SPACING.sm, marginBottom: -SPACING.xs, marginHorizontal: SPACING.xs },
 });

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
@@ -11,6 +11,8 @@ type Props<Item> = {
   emptyText?: string;
   header?: ReactElement;
   footer?: ReactElement;
+  /** Scrolls to the last row whenever this changes to a new id. */
+  revealedId?: string;
 };
 
 /** A virtualized list whose rows together look like one card. */
@@ -20,10 +22,18 @@ export function CardList<Item extends { id: string }>({
   emptyText,
   header,
   footer,
+  revealedId,
 }: Props<Item>): ReactElement {
   const colors = useColors();
+  const list = useRef<FlashListRef<Item>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  useEffect(() => {
+    if (isLoaded && revealedId) list.current?.scrollToEnd({ animated: false });
+  }, [isLoaded, revealedId]);
   return (
     <FlashList
+      ref={list}
+      onLoad={() => setIsLoaded(true)}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useAppState } from '../../hooks/useAppStore';
@@ -120,28 +120,13 @@ export function StateSourceField({ label, source, onChange }: Props): ReactEleme
   );
 }
 
-type CardProps<Key extends string> = Omit<Props, 'onChange'> & {
-  name: Key;
-  onChange: (changes: { [K in Key]?: Draft<StateSource> }) => void;
-};
-
-function StateSourceCardContent<Key extends string>({
-  name,
-  onChange,
-  ...props
-}: CardProps<Key>): ReactElement {
+export function StateSourceCard(props: Props): ReactElement {
   return (
     <Card style={styles.card}>
-      <StateSourceField
-        {...props}
-        onChange={(source) => onChange({ [name]: source } as Record<Key, Draft<StateSource>>)}
-      />
+      <StateSourceField {...props} />
     </Card>
   );
 }
-
-/** Edits the field `name` of a tool's draft. It does not render while another field is typed in. */
-export const StateSourceCard = memo(StateSourceCardContent) as typeof StateSourceCardContent;
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },

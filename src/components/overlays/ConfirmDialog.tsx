@@ -8,10 +8,10 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Text } from '../controls/Text';
 
-type Props = { title: string; message: string; actions: ButtonProps[] };
+type Props = { title: string; message: string; actions: ButtonProps[]; dismissLabel?: string };
 
-/** Closes before it calls an action's `onPress`. Cancel is always offered. */
-export function ConfirmDialog({ title, message, actions }: Props): ReactElement {
+/** Closes before it calls an action's `onPress`. A button that only closes is always offered. */
+export function ConfirmDialog({ title, message, actions, dismissLabel }: Props): ReactElement {
   const { translate } = useFormatter();
   const overlay = useOverlay();
   const colors = useColors();
@@ -42,7 +42,11 @@ export function ConfirmDialog({ title, message, actions }: Props): ReactElement 
             }}
           />
         ))}
-        <Button label={translate('common.cancel')} variant="plain" onPress={overlay.close} />
+        <Button
+          label={dismissLabel ?? translate('common.cancel')}
+          variant="plain"
+          onPress={overlay.close}
+        />
       </View>
     </Dialog>
   );

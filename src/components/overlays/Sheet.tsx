@@ -1,5 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+  useWindowDimensions,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +28,40 @@ type Props = {
   /** The sheet takes its full height, and `children` do their own scrolling. */
   hasList?: boolean;
 };
+
+const MAX_WIDTH = 560;
+
+/** Room for an error message under the focused field. */
+const FOCUS_MARGIN = 56;
+
+/** When the keyboard shrinks the sheet, scrolls the focused field back into view. */
+function SheetScrollView({
+  isKeyboardOpen,
+  children,
+}: {
+  isKeyboardOpen: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+
+  function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!isKeyboardOpen || !content.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      content.current,
+      (_x, y, _width, height) =>
+        scrollView.current?.scrollTo({ y: Math.max(0, y + height + FOCUS_MARGIN - layout.height) }),
+    );
+  }
+
+  return (
+    <ScrollView ref={scrollView} onLayout={revealFocusedField} keyboardShouldPersistTaps="handled">
+      <View ref={content} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
 
 /** A bottom sheet that stays above the keyboard. Android's back button dismisses it. */
 export function Sheet({
@@ -46,7 +87,7 @@ export function Sheet({
       onDismiss={dismiss}
       overlayAccessibilityLabel={translate('common.close')}
       style={[styles.position, { marginBottom: keyboardHeight }]}
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[styles.container, { width: Math.min(window.width, MAX_WIDTH) }]}
     >
       <View
         style={[
@@ -68,9 +109,7 @@ export function Sheet({
         {hasList ? (
           <View style={[styles.content, styles.list]}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetScrollView isKeyboardOpen={keyboardHeight > 0}>{children}</SheetScrollView>
         )}
         {footer && <View style={styles.content}>{footer}</View>}
       </View>
@@ -80,7 +119,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   position: { justifyContent: 'flex-end' },
-  container: { width: '100%', maxWidth: 560, alignSelf: 'center', borderRadius: RADIUS.sheet },
+  container: { alignSelf: 'center', borderRadius: RADIUS.sheet },
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   header: {
     flexDirection: 'row',

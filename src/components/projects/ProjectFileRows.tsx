@@ -21,7 +21,8 @@ export function ProjectFileRows(): ReactElement {
       <ConfirmDialog
         title={translate('import.failed')}
         message={`${translate(`import.${fault}`, { megabytes: MAX_PROJECT_FILE_BYTES / 1e6 })} ${translate('import.unchanged')}`}
-        actions={[{ label: translate('import.chooseAnother'), onPress: importProject }]}
+        actions={[]}
+        dismissLabel={translate('common.close')}
       />,
     );
   }

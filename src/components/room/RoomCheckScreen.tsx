@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { FIELDS } from '../../constants/fields';
 import { DATA_CENTER_CLASS_NAMES } from '../../constants/standards';
 import { useAppStore, useFormatter } from '../../hooks/useAppStore';
@@ -91,8 +91,19 @@ export function RoomCheckScreen(): ReactElement {
   const { translate } = useFormatter();
   const { getState } = useAppStore();
   const tool = useTool('roomCheck');
-  const { draft, environment, summary } = tool;
-  const { checkType, occupancy, dataCenterClass, limitSetId } = draft;
+  const { draft, updateDraft, environment, summary } = tool;
+  const { checkType, dataCenterClass, limitSetId } = draft;
+  // Tracing the comfort zone takes longer than the verdict, so it follows in a later render.
+  const occupancy = useDeferredValue(draft.occupancy);
+
+  // Only a check against own limits may refer to them: deleting limits deletes the results that do.
+  function switchCheck(type: typeof checkType): void {
+    if (type === checkType) return;
+    tool.switchMode({
+      checkType: type,
+      limitSetId: type === 'ownLimits' ? (environment.limitSets[0]?.id ?? null) : null,
+    });
+  }
 
   // The zone does not depend on the room's state, so typing a reading does not trace it again.
   const content = useMemo(() => {
@@ -116,7 +127,7 @@ export function RoomCheckScreen(): ReactElement {
           values={ROOM_CHECK_TYPES}
           value={checkType}
           getLabel={(type) => translate(`checkType.${type}`)}
-          onChange={(type) => tool.switchMode({ checkType: type })}
+          onChange={switchCheck}
         />
       }
       chart={
@@ -126,10 +137,9 @@ export function RoomCheckScreen(): ReactElement {
       }
     >
       <StateSourceCard
-        name="air"
         label={translate('air.room')}
         source={draft.air}
-        onChange={tool.updateDraft}
+        onChange={(air) => updateDraft({ air })}
       />
       <CheckFields tool={tool} />
     </ToolScreen>

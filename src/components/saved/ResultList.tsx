@@ -14,17 +14,15 @@ import { useRecordActions } from './useRecordActions';
 
 const ResultRow = memo(function ResultRow({ result }: { result: SavedResult }): ReactElement {
   const environment = useAppState(selectEnvironment);
-  const { setDraft, updateResult, deleteResult } = useActions();
+  const { setDraft, setOpenedResult, updateResult, deleteResult } = useActions();
   const { createEditAction, createDeleteAction } = useRecordActions();
   const { id, label, inputs } = result;
   const { text, isAvailable } = summarizeResult(inputs, environment);
 
   function reopenResult(): void {
     setDraft(inputs);
-    router.navigate(
-      { pathname: TOOLS[inputs.kind].path, params: { resultId: id } },
-      { withAnchor: true },
-    );
+    setOpenedResult(inputs.kind, id);
+    router.navigate(TOOLS[inputs.kind].path, { withAnchor: true });
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useFormatter } from '../../hooks/useAppStore';
+import { useAppState, useFormatter } from '../../hooks/useAppStore';
 import { searchRecords } from '../../lib/records/labels';
 import type { Caption } from '../../lib/storage/recordSchemas';
 import { CardList } from '../controls/CardList';
@@ -7,13 +7,16 @@ import { SEARCH_THRESHOLD, SearchField } from '../fields/SearchField';
 
 type Props<Item> = { records: Item[]; renderRow: (record: Item) => ReactElement };
 
-/** A list that gets a search field once it is long. */
+/** A list in creation order. Once it is long, it gets a search field and scrolls to a record just saved. */
 export function SearchableList<Item extends Caption & { id: string }>({
   records,
   renderRow,
 }: Props<Item>): ReactElement {
   const { translate } = useFormatter();
   const [query, setQuery] = useState('');
+  const newRecordId = useAppState(({ lastSavedIds }) =>
+    lastSavedIds.find((id) => id === records[records.length - 1]?.id),
+  );
   const isLong = records.length > SEARCH_THRESHOLD;
   return (
     <>
@@ -22,6 +25,7 @@ export function SearchableList<Item extends Caption & { id: string }>({
         items={searchRecords(records, isLong ? query : '')}
         renderRow={renderRow}
         emptyText={translate('saved.noMatches')}
+        revealedId={isLong ? newRecordId : undefined}
       />
     </>
   );

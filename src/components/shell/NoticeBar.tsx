@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '../../constants/theme';
@@ -14,9 +14,11 @@ export function NoticeBar(): ReactNode {
   const { setNotice } = useActions();
   const { translate } = useFormatter();
   const insets = useSafeAreaInsets();
-  if (!notice) return null;
-
-  const text = translate(notice);
+  const text = notice && translate(notice);
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+  if (!text) return null;
   return (
     <Snackbar
       key={notice}

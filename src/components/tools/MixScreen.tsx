@@ -87,16 +87,14 @@ export function MixScreen(): ReactElement {
         )}
       </FormCard>
       <StateSourceCard
-        name="outdoorAir"
         label={translate('air.outdoor')}
         source={draft.outdoorAir}
-        onChange={updateDraft}
+        onChange={(outdoorAir) => updateDraft({ outdoorAir })}
       />
       <StateSourceCard
-        name="returnAir"
         label={translate('air.return')}
         source={draft.returnAir}
-        onChange={updateDraft}
+        onChange={(returnAir) => updateDraft({ returnAir })}
       />
     </ToolScreen>
   );

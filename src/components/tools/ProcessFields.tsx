@@ -18,16 +18,14 @@ export function ProcessFields({ tool }: { tool: Tool<'load'> | Tool<'coil'> }): 
   return (
     <>
       <StateSourceCard
-        name="enteringAir"
         label={translate(roles.entering)}
         source={draft.enteringAir}
-        onChange={updateDraft}
+        onChange={(enteringAir) => updateDraft({ enteringAir })}
       />
       <StateSourceCard
-        name="leavingAir"
         label={translate(roles.leaving)}
         source={draft.leavingAir}
-        onChange={updateDraft}
+        onChange={(leavingAir) => updateDraft({ leavingAir })}
       />
       <FormCard>
         <AirflowField

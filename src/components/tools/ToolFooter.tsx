@@ -9,7 +9,7 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { createNumberedLabel } from '../../lib/records/labels';
 import type { Caption } from '../../lib/storage/recordSchemas';
 import type { ToolInputs, ToolKind } from '../../lib/storage/toolSchemas';
-import { selectLastInputs, selectResults } from '../../store/selectors';
+import { selectValidInputs, selectResults } from '../../store/selectors';
 import { Button, ButtonRow } from '../controls/Button';
 import type { IconName } from '../controls/Icon';
 import { IconButton } from '../controls/IconButton';
@@ -55,7 +55,7 @@ export const ToolFooter = memo(function ToolFooter({
   const colors = useColors();
 
   const { label, icon, destination } = SAVE_ACTIONS[kind];
-  const getInputs = (): ToolInputs => selectLastInputs(getState(), kind);
+  const getInputs = (): ToolInputs => selectValidInputs(getState(), kind);
 
   function createDefaultCaption(): Caption {
     return {
@@ -70,7 +70,10 @@ export const ToolFooter = memo(function ToolFooter({
         title={translate(label)}
         initialCaption={createDefaultCaption()}
         onSave={(caption) => actions.saveResult(getInputs(), caption)}
-        onSaved={() => router.navigate(destination)}
+        onSaved={() => {
+          actions.setOpenedResult(kind, null);
+          router.navigate(destination);
+        }}
       />,
     );
   }

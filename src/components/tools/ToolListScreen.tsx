@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFormatter } from '../../hooks/useAppStore';
+import { useActions, useFormatter } from '../../hooks/useAppStore';
 import type { ToolKind } from '../../lib/storage/toolSchemas';
 import { RowCard, SectionTitle } from '../controls/Card';
 import { IconTile } from '../controls/IconTile';
@@ -10,6 +10,12 @@ import { TOOLS } from './toolCatalog';
 
 function ToolGroup({ title, kinds }: { title: string; kinds: ToolKind[] }): ReactElement {
   const { translate } = useFormatter();
+  const { setOpenedResult } = useActions();
+
+  function openTool(kind: ToolKind): void {
+    setOpenedResult(kind, null);
+    router.push(TOOLS[kind].path);
+  }
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
@@ -21,7 +27,7 @@ function ToolGroup({ title, kinds }: { title: string; kinds: ToolKind[] }): Reac
             description={translate(`toolPurpose.${kind}`)}
             leading={<IconTile name={TOOLS[kind].icon} />}
             hasChevron
-            onPress={() => router.push(TOOLS[kind].path)}
+            onPress={() => openTool(kind)}
           />
         ))}
       </RowCard>

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useAppState } from '../../hooks/useAppStore';
 import { usePublishKeyboardSummary } from '../../hooks/useKeyboardSummary';
@@ -29,11 +28,9 @@ export function ToolScreen({
 }: Props): ReactElement {
   const { formatter } = environment;
 
-  const { resultId } = useLocalSearchParams<{ resultId?: string }>();
+  const resultId = useAppState((state) => state.openedResultIds[kind]);
   const openedResult = useAppState((state) =>
-    resultId
-      ? selectResults(state).find(({ id, inputs }) => id === resultId && inputs.kind === kind)
-      : undefined,
+    resultId ? selectResults(state).find(({ id }) => id === resultId) : undefined,
   );
 
   usePublishKeyboardSummary(formatHeadline(shownSummary, formatter));

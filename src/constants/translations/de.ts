@@ -368,6 +368,7 @@ export const de: Catalog = {
     emptyHint: 'Speichern Sie einen Zustand oder ein Ergebnis und tippen Sie auf „Neuer Bericht“.',
     enteredLegend: 'Unterstrichene Werte wurden eingegeben, die übrigen berechnet.',
     freezingLegend: 'Bei Frost gilt %{convention}.',
+    frostLegend: 'Ein Taupunkt unter dem Gefrierpunkt ist der Reifpunkt.',
   },
   import: {
     done: 'Projekt importiert',
@@ -379,7 +380,6 @@ export const de: Catalog = {
     newerVersion: 'Sie stammt aus einer neueren Version von Dewcurve. Aktualisieren Sie die App.',
     invalid: 'Ein Wert darin fehlt oder ist unzulässig.',
     unchanged: 'Nichts wurde geändert.',
-    chooseAnother: 'Andere Datei wählen',
   },
   airHandler: {
     heating: 'Heizen',

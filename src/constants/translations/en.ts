@@ -359,6 +359,7 @@ export const en = {
     emptyHint: 'Save a state or a result, then tap New report to make a PDF.',
     enteredLegend: 'Underlined values were entered; the others are calculated.',
     freezingLegend: 'Below freezing, relative humidity is %{convention}.',
+    frostLegend: 'A dew point below freezing is the frost point.',
   },
   import: {
     done: 'Project imported',
@@ -370,7 +371,6 @@ export const en = {
     newerVersion: 'It comes from a newer version of Dewcurve. Update the app.',
     invalid: 'It contains a value that is missing or out of range.',
     unchanged: 'Nothing was changed.',
-    chooseAnother: 'Choose another file',
   },
   airHandler: {
     heating: 'Heating',

@@ -366,6 +366,7 @@ export const es: Catalog = {
     emptyHint: 'Guarde un estado o un resultado y toque Nuevo informe para crear un PDF.',
     enteredLegend: 'Los valores subrayados son datos; los demás se han calculado.',
     freezingLegend: 'Bajo cero se indica la %{convention}.',
+    frostLegend: 'Un punto de rocío bajo cero es el punto de escarcha.',
   },
   import: {
     done: 'Proyecto importado',
@@ -377,7 +378,6 @@ export const es: Catalog = {
     newerVersion: 'Procede de una versión más reciente de Dewcurve. Actualice la app.',
     invalid: 'Contiene un valor ausente o fuera de rango.',
     unchanged: 'No se ha cambiado nada.',
-    chooseAnother: 'Elegir otro archivo',
   },
   airHandler: {
     heating: 'Calefacción',

@@ -354,6 +354,7 @@ export const ja: Catalog = {
     emptyHint: '状態点や結果を保存してから、「新規レポート」でPDFを作成します。',
     enteredLegend: '下線の値は入力値、その他は計算値です。',
     freezingLegend: '氷点下では%{convention}を示します。',
+    frostLegend: '氷点下の露点温度は霜点温度です。',
   },
   import: {
     done: 'プロジェクトを読み込みました',
@@ -365,7 +366,6 @@ export const ja: Catalog = {
     newerVersion: '新しいバージョンのDewcurveのファイルです。アプリを更新してください。',
     invalid: '欠けている値または範囲外の値があります。',
     unchanged: '何も変更していません。',
-    chooseAnother: '別のファイルを選ぶ',
   },
   airHandler: {
     heating: '加熱',

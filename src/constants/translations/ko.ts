@@ -353,6 +353,7 @@ export const ko: Catalog = {
     emptyHint: '상태나 결과를 저장한 뒤 새 보고서를 눌러 PDF를 만드세요.',
     enteredLegend: '밑줄 친 값은 입력값이고 나머지는 계산값입니다.',
     freezingLegend: '영하에서는 %{convention}입니다.',
+    frostLegend: '영하의 노점온도는 서리점입니다.',
   },
   import: {
     done: '프로젝트를 가져왔습니다',
@@ -364,7 +365,6 @@ export const ko: Catalog = {
     newerVersion: '더 새로운 Dewcurve 버전의 파일입니다. 앱을 업데이트하세요.',
     invalid: '누락되었거나 범위를 벗어난 값이 있습니다.',
     unchanged: '변경된 것은 없습니다.',
-    chooseAnother: '다른 파일 선택',
   },
   airHandler: {
     heating: '가열',

@@ -351,6 +351,7 @@ export const th: Catalog = {
     emptyHint: 'บันทึกสภาวะหรือผลลัพธ์ แล้วแตะรายงานใหม่เพื่อสร้าง PDF',
     enteredLegend: 'ค่าที่ขีดเส้นใต้คือค่าที่ป้อน ค่าอื่นได้จากการคำนวณ',
     freezingLegend: 'ต่ำกว่าจุดเยือกแข็งแสดงเป็น %{convention}',
+    frostLegend: 'จุดน้ำค้างที่ต่ำกว่าจุดเยือกแข็งคือจุดน้ำค้างแข็ง',
   },
   import: {
     done: 'นำเข้าโครงการแล้ว',
@@ -362,7 +363,6 @@ export const th: Catalog = {
     newerVersion: 'ไฟล์มาจาก Dewcurve เวอร์ชันใหม่กว่า โปรดอัปเดตแอป',
     invalid: 'มีค่าที่ขาดหายหรืออยู่นอกช่วง',
     unchanged: 'ไม่มีการเปลี่ยนแปลงใด ๆ',
-    chooseAnother: 'เลือกไฟล์อื่น',
   },
   airHandler: {
     heating: 'ทำความร้อน',

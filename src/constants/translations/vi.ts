@@ -359,6 +359,7 @@ export const vi: Catalog = {
     emptyHint: 'Hãy lưu một trạng thái hoặc kết quả, rồi chạm Báo cáo mới để tạo PDF.',
     enteredLegend: 'Giá trị gạch chân là số nhập; các giá trị khác được tính ra.',
     freezingLegend: 'Dưới điểm đóng băng, độ ẩm là %{convention}.',
+    frostLegend: 'Điểm sương dưới điểm đóng băng là điểm sương giá.',
   },
   import: {
     done: 'Đã nhập dự án',
@@ -370,7 +371,6 @@ export const vi: Catalog = {
     newerVersion: 'Tệp đến từ phiên bản Dewcurve mới hơn. Hãy cập nhật ứng dụng.',
     invalid: 'Tệp có giá trị bị thiếu hoặc ngoài phạm vi.',
     unchanged: 'Không có gì thay đổi.',
-    chooseAnother: 'Chọn tệp khác',
   },
   airHandler: {
     heating: 'Sưởi',

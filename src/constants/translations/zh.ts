@@ -351,6 +351,7 @@ export const zh: Catalog = {
     emptyHint: '先保存状态点或结果，再点按“新建报告”生成 PDF。',
     enteredLegend: '带下划线的是输入值，其余为计算值。',
     freezingLegend: '冰点以下为%{convention}。',
+    frostLegend: '低于冰点的露点为霜点。',
   },
   import: {
     done: '项目已导入',
@@ -362,7 +363,6 @@ export const zh: Catalog = {
     newerVersion: '文件来自更新版本的 Dewcurve，请更新应用。',
     invalid: '文件中有缺失或超出范围的值。',
     unchanged: '未做任何更改。',
-    chooseAnother: '选择其他文件',
   },
   airHandler: {
     heating: '加热',

@@ -14,6 +14,10 @@ export function getHumidityConventionLabel(method: MethodName, { translate }: Fo
   return translate(METHODS[method].hasIcePhase ? 'property.rhOverIce' : 'property.rhOverWater');
 }
 
+function hasFrostPoint({ tdp }: AirProperties, method: MethodName): boolean {
+  return METHODS[method].hasIcePhase && tdp !== null && tdp < 0;
+}
+
 /** Below freezing, RH names its convention and the dew point becomes the frost point. */
 export function getPropertyLabel(
   key: ParamKey,
@@ -22,11 +26,29 @@ export function getPropertyLabel(
   formatter: Formatter,
 ): string {
   if (key === 'rh' && air && air.tdb < 0) return getHumidityConventionLabel(method, formatter);
-  const isFrostPoint = key === 'tdp' && METHODS[method].hasIcePhase && (air?.tdp ?? 0) < 0;
+  const isFrostPoint = key === 'tdp' && air !== null && hasFrostPoint(air, method);
   return formatter.translate(isFrostPoint ? 'property.frostPoint' : `property.${key}`);
 }
 
-export function formatProperty(key: ParamKey, air: AirProperties, formatter: Formatter): string {
+/** For a table, whose column headers cannot change with each row as `getPropertyLabel` does. */
+export function listFreezingNotes(
+  states: AirProperties[],
+  method: MethodName,
+  formatter: Formatter,
+): string[] {
+  const notes: string[] = [];
+  if (states.some(({ tdb }) => tdb < 0))
+    notes.push(
+      formatter.translate('report.freezingLegend', {
+        convention: getHumidityConventionLabel(method, formatter),
+      }),
+    );
+  if (states.some((air) => hasFrostPoint(air, method)))
+    notes.push(formatter.translate('report.frostLegend'));
+  return notes;
+}
+
+function formatProperty(key: ParamKey, air: AirProperties, formatter: Formatter): string {
   return formatter.formatQuantity(PARAM_QUANTITIES[key], air[key]);
 }
 

@@ -6,7 +6,7 @@ import type { AirProperties, CalculationContext } from '../psychrometrics/types'
 export const AIRFLOW_BASES = ['entering', 'leaving', 'standard'] as const;
 
 /** Where the airflow was measured. */
-export type AirflowBasis = (typeof AIRFLOW_BASES)[number];
+type AirflowBasis = (typeof AIRFLOW_BASES)[number];
 
 export type AirProcess = {
   enteringAir: AirProperties;

@@ -1,5 +1,5 @@
 import { unparse } from 'papaparse';
-import { getProjectName } from '../i18n/airText';
+import { getProjectName, listFreezingNotes } from '../i18n/airText';
 import { describeSolveError } from '../i18n/errorMessages';
 import type { Formatter } from '../i18n/formatter';
 import { PARAM_KEYS, type AirProperties } from '../psychrometrics/types';
@@ -8,7 +8,7 @@ import { createFigure, type Environment, type Figure } from '../results/summary'
 import type { Project, SavedResult } from '../storage/recordSchemas';
 import { PARAM_QUANTITIES, convertFromSi } from '../units/conversion';
 import { formatNumber } from '../units/formatNumber';
-import { describeResults, listBasisFacts, type DescribedResult } from './reportData';
+import { describeResults, listAllAir, listBasisFacts, type DescribedResult } from './reportData';
 
 /** Excel reads a CSV file as UTF-8 only if it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -108,18 +108,24 @@ export function createProjectCsv(
   environment: Environment,
 ): string {
   const { formatter, statesById } = environment;
+  const states = [...statesById.values()];
+  const describedResults = describeResults(results, environment);
   const projectRecord = [
     { label: formatter.translate('project.title'), text: getProjectName(project, formatter) },
     ...listBasisFacts(project, environment),
+    {
+      label: formatter.translate('saved.note'),
+      text: listFreezingNotes(listAllAir(states, describedResults), project.method, formatter).join(
+        ' ',
+      ),
+    },
   ];
   const rows = [
     ...createTable(
-      [...statesById.values()].map((state) => createStateRecord(state, formatter)),
+      states.map((state) => createStateRecord(state, formatter)),
       formatter,
     ),
-    ...describeResults(results, environment).flatMap((result) =>
-      createResultTables(result, formatter),
-    ),
+    ...describedResults.flatMap((result) => createResultTables(result, formatter)),
     ...createTable([projectRecord], formatter),
   ];
   return (

@@ -1,6 +1,7 @@
 import { APP_NAME, APP_VERSION } from '../../constants/app';
 import type { ChartContent, ChartLayer, ChartLayout, ChartZone } from '../chart/types';
 import { formatSite, getProjectName } from '../i18n/airText';
+import type { AirProperties } from '../psychrometrics/types';
 import type { SolvedState } from '../records/solvedStates';
 import { createCheckZones } from '../results/chartZones';
 import { describeResult } from '../results/describeResult';
@@ -42,6 +43,12 @@ export function describeResults(
     ...result,
     summary: describeResult(result.inputs, environment),
   }));
+}
+
+export function listAllAir(states: SolvedState[], results: DescribedResult[]): AirProperties[] {
+  return [...states, ...results.flatMap(({ summary }) => summary?.airStates ?? [])].flatMap(
+    ({ air }) => air ?? [],
+  );
 }
 
 function removeDuplicates<T>(items: T[]): T[] {

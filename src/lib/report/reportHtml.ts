@@ -1,6 +1,6 @@
 import { APP_NAME } from '../../constants/app';
 import { COLORS } from '../../constants/theme';
-import { getHumidityConventionLabel } from '../i18n/airText';
+import { listFreezingNotes } from '../i18n/airText';
 import { describeSolveError } from '../i18n/errorMessages';
 import type { Formatter } from '../i18n/formatter';
 import { PARAM_KEYS, type AirProperties, type ParamKey } from '../psychrometrics/types';
@@ -17,7 +17,7 @@ import { PARAM_QUANTITIES } from '../units/conversion';
 import { renderChartSvg } from './chartSvg';
 import { createMarkup, type Markup } from './markup';
 import { buildReportChart } from './reportChart';
-import type { DescribedResult, ReportData, ReportFact } from './reportData';
+import { listAllAir, type DescribedResult, type ReportData, type ReportFact } from './reportData';
 import { createReportStyles } from './reportStyles';
 
 const CHART_SIZE = { width: 700, height: 430 };
@@ -100,20 +100,16 @@ ${renderNotes([note])}${summary ? renderSummary(summary, formatter) : renderNote
 ${airRows.length > 0 && renderAirTable(airRows, formatter)}</div>${steps}</section>`;
 }
 
-/** Explains the underline and, if any state is below freezing, the humidity convention. */
+/** Explains the underline, and what the columns mean below freezing. */
 function listLegendNotes(
   { states, results }: ReportData,
   { context, formatter }: Environment,
 ): string[] {
-  const allAir = [...states, ...results.flatMap(({ summary }) => summary?.airStates ?? [])].flatMap(
-    ({ air }) => air ?? [],
-  );
-  const convention = getHumidityConventionLabel(context.method, formatter);
+  const allAir = listAllAir(states, results);
+  if (allAir.length === 0) return [];
   return [
-    ...(allAir.length > 0 ? [formatter.translate('report.enteredLegend')] : []),
-    ...(allAir.some(({ tdb }) => tdb < 0)
-      ? [formatter.translate('report.freezingLegend', { convention })]
-      : []),
+    formatter.translate('report.enteredLegend'),
+    ...listFreezingNotes(allAir, context.method, formatter),
   ];
 }
 

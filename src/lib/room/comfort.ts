@@ -15,7 +15,7 @@ export type Occupancy = {
   radiantTemperature: number | null;
 };
 
-export type ValidityKey = keyof typeof PMV_VALIDITY;
+type ValidityKey = keyof typeof PMV_VALIDITY;
 
 export type ComfortVerdict =
   | { status: 'inside' | 'outside'; pmv: number }

@@ -73,6 +73,7 @@ export const SCENES = {
   ),
   'chart-zoomed': createScene('/chart', 'chart.zoomIn', 'chart.zoomIn'),
   'chart-crowded': createScene('/chart?sample=survey'),
+  'chart-freezing': createChartScene('-15', '80'),
   'chart-hot-humid': createChartScene('85', '90'),
   'chart-hot-humid-mollier': closeSheetAfter(
     createChartScene('85', '90', 'chart.more', 'chart.mollier'),
@@ -116,12 +117,11 @@ export const SCENES = {
   ),
   'room-comfort': createScene('/tools/room'),
   'room-comfort-invalid': createScene('/tools/room', ['air.room', 'property.tdb', '34']),
-  'room-data-center': createScene(
-    '/tools/room',
-    'checkType.dataCenter',
-    ['air.room', 'property.tdb', '26'],
-    ['air.room', 'property.rh', '55'],
-  ),
+  'room-data-center': createScene('/tools/room', 'checkType.dataCenter', [
+    'air.room',
+    'property.rh',
+    '58',
+  ]),
   'room-own-limits': createScene('/tools/room', 'checkType.ownLimits', { named: 'Archive' }),
   'room-new-limits': createScene('/tools/room?sample=empty', 'checkType.ownLimits', 'limits.new'),
   'room-surface': createScene('/tools/room', 'checkType.surface', ['surface.temperature', '15']),

@@ -8,7 +8,7 @@ import {
   getProjectContents,
   type ProjectContents,
 } from '../lib/records/projectContents';
-import { readProjectFile, type ImportFault } from '../lib/storage/projectFile';
+import { readProjectFile, type ImportFailure } from '../lib/storage/projectFile';
 import type { Project } from '../lib/storage/recordSchemas';
 import { deleteReportFiles } from './reportFiles';
 import { selectActiveProject, selectFormatter, selectSettings } from './selectors';
@@ -24,7 +24,7 @@ export type ProjectActions = {
   /** Refuses to delete the last project. */
   deleteProject: () => boolean;
   /** Asks for a file. Resolves to the reason why it was rejected, if it was. */
-  importProject: () => Promise<ImportFault | null>;
+  importProject: () => Promise<ImportFailure | null>;
 };
 
 /** Leaves room for a suffix such as " (12)". */
@@ -105,11 +105,11 @@ export function createProjectActions({
     },
     async importProject() {
       const file = await services.pickFile().catch(() => undefined);
-      if (file === undefined) return 'unreadable';
+      if (file === undefined) return { fault: 'unreadable' };
       if (file === null) return null;
 
       const result = await readProjectFile(file);
-      if (!result.ok) return result.fault;
+      if (!result.ok) return result;
       if (addProject(copyProjectContents(result.contents))) setState({ notice: 'import.done' });
       return null;
     },

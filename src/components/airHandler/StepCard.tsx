@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppState, useFormatter } from '../../hooks/useAppStore';
 import { summarizeAir } from '../../lib/i18n/airText';
 import type { StepRun } from '../../lib/results/airHandlerChain';
@@ -42,7 +43,11 @@ function StepOutcome({ run, title }: { run: StepRun | undefined; title: string }
         {`→ ${summary}`}
       </Text>
       {figures.length > 0 && <FigureGrid figures={figures} />}
-      {run.output.warning && <StatusBadge text={translate(run.output.warning)} tone="bad" />}
+      {run.output.warning && (
+        <View style={styles.warning}>
+          <StatusBadge text={translate(run.output.warning)} tone="bad" />
+        </View>
+      )}
       {notes.map((note) => (
         <Message key={note} text={note} />
       ))}
@@ -113,3 +118,5 @@ export function StepCard({ step, index, run, onChange, onOpenMenu }: Props): Rea
     </FormCard>
   );
 }
+
+const styles = StyleSheet.create({ warning: { alignItems: 'flex-start' } });

@@ -14,6 +14,9 @@ import { Text, textStyles } from '../controls/Text';
 type Props = { air: AirProperties | null; onMove: (point: ChartPoint) => void };
 
 const KEYS = ['tdb', 'rh', 'w', 'h'] as const;
+/** Fixed shares of the width, so that the numbers do not shift during a drag. */
+const COLUMN_WEIGHTS = { tdb: 1, rh: 1, w: 1.2, h: 1.25 };
+
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A screen reader's swipe moves the point by this many units of the last displayed digit. */
@@ -25,10 +28,10 @@ export function ChartReadout({ air, onMove }: Props): ReactElement {
   const { method } = useAppState(selectContext);
   const { isNarrow } = useWindowClass();
   const { translate, units } = formatter;
-  const humidityLabel =
-    air && air.tdb < 0
-      ? getPropertyLabel('rh', air, method, formatter)
-      : translate('property.rhShort');
+  const isFreezing = air !== null && air.tdb < 0;
+  const humidityLabel = isFreezing
+    ? getPropertyLabel('rh', air, method, formatter)
+    : translate('property.rhShort');
   const shortLabels = {
     tdb: translate('property.tdbShort'),
     rh: humidityLabel,
@@ -55,7 +58,7 @@ export function ChartReadout({ air, onMove }: Props): ReactElement {
                 getResolution(units[quantity]);
               if (air) onMove({ tdb: air.tdb, w: air.w, [key]: air[key] + step });
             }}
-            style={styles.cell}
+            style={{ flex: key === 'rh' && isFreezing ? 1.8 : COLUMN_WEIGHTS[key] }}
           >
             <Text
               variant="caption"
@@ -91,5 +94,4 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingBottom: SPACING.xs,
   },
-  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: 52 },
 });

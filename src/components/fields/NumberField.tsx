@@ -4,6 +4,7 @@ import { RADIUS, SPACING, TOUCH_TARGET, TYPOGRAPHY } from '../../constants/theme
 import type { Quantity } from '../../constants/units';
 import { useFormatter } from '../../hooks/useAppStore';
 import { useColors } from '../../hooks/useColors';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import type { Formatter } from '../../lib/i18n/formatter';
 import type { FieldValue } from '../../lib/units/draft';
 import { toggleSign } from '../../lib/units/parseNumber';
@@ -30,9 +31,12 @@ export type NumberFieldProps = {
 
 type TypedText = { text: string; value: FieldValue; quantity: Quantity; formatter: Formatter };
 
-function getTextVariant(text: string, isLarge: boolean): TextVariant {
-  if (text.length > 7) return 'heading';
-  return isLarge && text.length <= 4 ? 'display' : 'value';
+/** The largest type in which `text` and its unit fit. */
+function getTextVariant(text: string, isLarge: boolean, isNarrow: boolean): TextVariant {
+  const length = text.length + (isNarrow ? 2 : 0);
+  if (length > 6) return 'heading';
+  if (!isLarge || length === 6) return 'value';
+  return length === 5 ? 'title' : 'display';
 }
 
 /** Shows and edits an SI value in the user's unit. A value that was not typed keeps its full precision. */
@@ -49,6 +53,7 @@ export function NumberField(props: NumberFieldProps): ReactElement {
   } = props;
   const colors = useColors();
   const formatter = useFormatter();
+  const { isNarrow } = useWindowClass();
   const [isFocused, setIsFocused] = useState(false);
   const [typed, setTyped] = useState<TypedText | null>(null);
 
@@ -56,7 +61,7 @@ export function NumberField(props: NumberFieldProps): ReactElement {
     typed?.value === value && typed.quantity === quantity && typed.formatter === formatter;
   const text = isTypedCurrent ? typed.text : formatter.formatField(quantity, value);
   const showsPlaceholder = text === '' && placeholder !== undefined;
-  const variant = showsPlaceholder ? 'body' : getTextVariant(text, isLarge);
+  const variant = showsPlaceholder ? 'body' : getTextVariant(text, isLarge, isNarrow);
   const fullLabel = groupLabel ? `${groupLabel}, ${label}` : label;
   const { symbol } = formatter.units[quantity];
 

@@ -15,12 +15,13 @@ export function ProjectFileRows(): ReactElement {
   const anchor = useShareAnchor();
 
   async function importProject(): Promise<void> {
-    const fault = await actions.importProject();
-    if (!fault) return;
+    const failure = await actions.importProject();
+    if (!failure) return;
+    const { fault, path = '' } = failure;
     overlay.open(
       <ConfirmDialog
         title={translate('import.failed')}
-        message={`${translate(`import.${fault}`, { megabytes: MAX_PROJECT_FILE_BYTES / 1e6 })} ${translate('import.unchanged')}`}
+        message={`${translate(`import.${fault}`, { path, megabytes: MAX_PROJECT_FILE_BYTES / 1e6 })} ${translate('import.unchanged')}`}
         actions={[]}
         dismissLabel={translate('common.close')}
       />,

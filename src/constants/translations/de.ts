@@ -378,7 +378,7 @@ export const de: Catalog = {
     foreign: 'Sie ist keine Dewcurve-Projektdatei.',
     truncated: 'Sie ist unvollständig oder beschädigt. Exportieren Sie sie erneut.',
     newerVersion: 'Sie stammt aus einer neueren Version von Dewcurve. Aktualisieren Sie die App.',
-    invalid: 'Ein Wert darin fehlt oder ist unzulässig.',
+    invalid: 'Ein Wert fehlt, ist doppelt oder unzulässig: %{path}.',
     unchanged: 'Nichts wurde geändert.',
   },
   airHandler: {
@@ -431,7 +431,7 @@ export const de: Catalog = {
     temperatureRise: 'Erwärmung',
     recovered: 'Rückgewinn',
     exhaustTemperature: 'Fortluft',
-    exhaustHumidity: 'Fortluftfeuchte',
+    exhaustHumidity: 'Fortluftfeuchte x',
     steamFlow: 'Dampfmenge',
     waterFlow: 'Wassermenge',
     frostRisk: 'Vereisungsgefahr',

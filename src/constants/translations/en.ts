@@ -369,7 +369,7 @@ export const en = {
     foreign: 'It is not a Dewcurve project file.',
     truncated: 'It is incomplete or damaged. Export it again.',
     newerVersion: 'It comes from a newer version of Dewcurve. Update the app.',
-    invalid: 'It contains a value that is missing or out of range.',
+    invalid: 'A value is missing, repeated or out of range: %{path}.',
     unchanged: 'Nothing was changed.',
   },
   airHandler: {
@@ -421,7 +421,7 @@ export const en = {
     temperatureRise: 'Temp. rise',
     recovered: 'Recovered',
     exhaustTemperature: 'Exhaust',
-    exhaustHumidity: 'Exhaust RH',
+    exhaustHumidity: 'Exhaust humidity ratio',
     steamFlow: 'Steam flow',
     waterFlow: 'Water flow',
     frostRisk: 'Frost risk',

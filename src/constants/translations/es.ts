@@ -376,7 +376,7 @@ export const es: Catalog = {
     foreign: 'No es un archivo de proyecto de Dewcurve.',
     truncated: 'Está incompleto o dañado. Expórtelo de nuevo.',
     newerVersion: 'Procede de una versión más reciente de Dewcurve. Actualice la app.',
-    invalid: 'Contiene un valor ausente o fuera de rango.',
+    invalid: 'Un valor falta, se repite o está fuera de rango: %{path}.',
     unchanged: 'No se ha cambiado nada.',
   },
   airHandler: {
@@ -428,7 +428,7 @@ export const es: Catalog = {
     temperatureRise: 'Subida de temp.',
     recovered: 'Recuperado',
     exhaustTemperature: 'Expulsión',
-    exhaustHumidity: 'HR de expulsión',
+    exhaustHumidity: 'Humedad de expulsión',
     steamFlow: 'Caudal de vapor',
     waterFlow: 'Caudal de agua',
     frostRisk: 'Riesgo de escarcha',

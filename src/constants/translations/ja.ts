@@ -364,7 +364,7 @@ export const ja: Catalog = {
     foreign: 'Dewcurveのプロジェクトファイルではありません。',
     truncated: 'ファイルが不完全か破損しています。もう一度書き出してください。',
     newerVersion: '新しいバージョンのDewcurveのファイルです。アプリを更新してください。',
-    invalid: '欠けている値または範囲外の値があります。',
+    invalid: '値の欠落、重複、または範囲外があります：%{path}。',
     unchanged: '何も変更していません。',
   },
   airHandler: {
@@ -416,7 +416,7 @@ export const ja: Catalog = {
     temperatureRise: '温度上昇',
     recovered: '回収熱量',
     exhaustTemperature: '排気温度',
-    exhaustHumidity: '排気相対湿度',
+    exhaustHumidity: '排気絶対湿度',
     steamFlow: '蒸気量',
     waterFlow: '蒸発水量',
     frostRisk: '着霜のおそれ',

@@ -363,7 +363,7 @@ export const ko: Catalog = {
     foreign: 'Dewcurve 프로젝트 파일이 아닙니다.',
     truncated: '파일이 불완전하거나 손상되었습니다. 다시 내보내세요.',
     newerVersion: '더 새로운 Dewcurve 버전의 파일입니다. 앱을 업데이트하세요.',
-    invalid: '누락되었거나 범위를 벗어난 값이 있습니다.',
+    invalid: '누락되었거나 중복되었거나 범위를 벗어난 값이 있습니다: %{path}.',
     unchanged: '변경된 것은 없습니다.',
   },
   airHandler: {
@@ -415,7 +415,7 @@ export const ko: Catalog = {
     temperatureRise: '온도 상승',
     recovered: '회수 열량',
     exhaustTemperature: '배기 온도',
-    exhaustHumidity: '배기 상대습도',
+    exhaustHumidity: '배기 절대습도',
     steamFlow: '증기량',
     waterFlow: '증발 수량',
     frostRisk: '착상 위험',

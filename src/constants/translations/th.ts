@@ -361,7 +361,7 @@ export const th: Catalog = {
     foreign: 'ไม่ใช่ไฟล์โครงการของ Dewcurve',
     truncated: 'ไฟล์ไม่สมบูรณ์หรือเสียหาย โปรดส่งออกอีกครั้ง',
     newerVersion: 'ไฟล์มาจาก Dewcurve เวอร์ชันใหม่กว่า โปรดอัปเดตแอป',
-    invalid: 'มีค่าที่ขาดหายหรืออยู่นอกช่วง',
+    invalid: 'มีค่าที่ขาดหาย ซ้ำ หรืออยู่นอกช่วง: %{path}',
     unchanged: 'ไม่มีการเปลี่ยนแปลงใด ๆ',
   },
   airHandler: {
@@ -413,7 +413,7 @@ export const th: Catalog = {
     temperatureRise: 'อุณหภูมิที่เพิ่ม',
     recovered: 'ที่นำกลับได้',
     exhaustTemperature: 'ลมทิ้ง',
-    exhaustHumidity: 'RH ลมทิ้ง',
+    exhaustHumidity: 'ความชื้นลมทิ้ง',
     steamFlow: 'อัตราไอน้ำ',
     waterFlow: 'อัตราน้ำ',
     frostRisk: 'เสี่ยงเกิดน้ำแข็ง',

@@ -369,7 +369,7 @@ export const vi: Catalog = {
     foreign: 'Đây không phải tệp dự án Dewcurve.',
     truncated: 'Tệp không đầy đủ hoặc bị hỏng. Hãy xuất lại.',
     newerVersion: 'Tệp đến từ phiên bản Dewcurve mới hơn. Hãy cập nhật ứng dụng.',
-    invalid: 'Tệp có giá trị bị thiếu hoặc ngoài phạm vi.',
+    invalid: 'Có giá trị bị thiếu, trùng hoặc ngoài phạm vi: %{path}.',
     unchanged: 'Không có gì thay đổi.',
   },
   airHandler: {
@@ -421,7 +421,7 @@ export const vi: Catalog = {
     temperatureRise: 'Tăng nhiệt độ',
     recovered: 'Thu hồi',
     exhaustTemperature: 'Gió thải',
-    exhaustHumidity: 'RH gió thải',
+    exhaustHumidity: 'Hàm ẩm gió thải',
     steamFlow: 'Lưu lượng hơi',
     waterFlow: 'Lưu lượng nước',
     frostRisk: 'Nguy cơ đóng băng',

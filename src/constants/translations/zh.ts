@@ -361,7 +361,7 @@ export const zh: Catalog = {
     foreign: '这不是 Dewcurve 项目文件。',
     truncated: '文件不完整或已损坏，请重新导出。',
     newerVersion: '文件来自更新版本的 Dewcurve，请更新应用。',
-    invalid: '文件中有缺失或超出范围的值。',
+    invalid: '有值缺失、重复或超出范围：%{path}。',
     unchanged: '未做任何更改。',
   },
   airHandler: {
@@ -413,7 +413,7 @@ export const zh: Catalog = {
     temperatureRise: '温升',
     recovered: '回收热量',
     exhaustTemperature: '排风温度',
-    exhaustHumidity: '排风相对湿度',
+    exhaustHumidity: '排风含湿量',
     steamFlow: '蒸汽量',
     waterFlow: '耗水量',
     frostRisk: '有结霜风险',

@@ -60,7 +60,10 @@ export function labelBeforeLine(
 ): Shape[] {
   if (!start || !next) return [];
   const width = estimateTextWidth(text, LABEL_FONT_SIZE);
-  const center = interpolatePixel(start, next, -(width / 2 + 9) / getDistance(start, next));
+  // A wide label at the end of a steep line needs more distance to clear the saturation curve.
+  const length = getDistance(start, next);
+  const steepness = Math.abs(next.y - start.y) / length;
+  const center = interpolatePixel(start, next, -(6 + (width / 2) * (1 + steepness)) / length);
   return labels.tryReserve(createCenteredBox(center, width, LABEL_HEIGHT))
     ? [createCenteredText(text, center, color, LABEL_FONT_SIZE)]
     : [];

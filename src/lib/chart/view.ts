@@ -92,7 +92,9 @@ export function fitView(
     DRY_BULB_RANGE.minimum,
     Math.min(coldest, getAxisTemperature({ tdb: dewPoint, w: wMin }, shear)),
   );
-  const padding = Math.max((MIN_FIT_SPAN - (warmest - low)) / 2, (warmest - low) * 0.15);
+  // The saturation curve of very humid air is steep, so fewer kelvins show as much of it.
+  const minimumSpan = wMin > 0 ? MIN_FIT_SPAN / 3 : MIN_FIT_SPAN;
+  const padding = Math.max((minimumSpan - (warmest - low)) / 2, (warmest - low) * 0.15);
   const temperatureMin = Math.floor((low - padding) / FIT_STEP) * FIT_STEP;
   const temperatureMax = Math.ceil((warmest + padding) / FIT_STEP) * FIT_STEP;
 

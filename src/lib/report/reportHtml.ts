@@ -20,7 +20,7 @@ import { buildReportChart } from './reportChart';
 import { listAllAir, type DescribedResult, type ReportData, type ReportFact } from './reportData';
 import { createReportStyles } from './reportStyles';
 
-const CHART_SIZE = { width: 700, height: 430 };
+const CHART_SIZE = { width: 700, height: 410 };
 const ROWS_PER_TABLE = 10;
 
 function renderFacts(facts: ReportFact[], className = ''): Markup {
@@ -129,8 +129,9 @@ export function renderReportHtml(
 <title>${data.title}</title><style>${createReportStyles(page)}</style></head><body>
 <header><div class="brand">${APP_NAME}</div><h1>${data.title}</h1>${renderFacts(data.headerFacts)}${renderFacts(data.basisFacts, 'plain')}</header>
 ${chart && renderChartSvg(chart)}
+<p><small>${listLegendNotes(data, environment).join(' ')}</small></p>
 ${stateRows.length > 0 && createMarkup`<h2>${translate('saved.states')}</h2>${renderStateTables(stateRows, formatter)}`}
 ${data.results.map((result) => renderResult(result, formatter))}
-<footer><small>${listLegendNotes(data, environment).join(' ')}</small></footer>
+
 </body></html>`.markup;
 }

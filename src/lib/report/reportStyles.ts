@@ -19,11 +19,11 @@ h4 { margin: 0; font-size: 9pt; }
 p { margin: 3pt 0 0; white-space: pre-wrap; }
 small, dt, thead th { color: ${onSurfaceVariant}; font-size: 7.5pt; font-weight: 400; }
 dl { display: flex; flex-wrap: wrap; margin: 0; }
-dl div { min-width: 20%; padding: 3pt 12pt 0 0; }
+dl div { min-width: 16.6%; padding: 3pt 8pt 0 0; }
 dd { margin: 0; font-weight: 600; }
 table { width: 100%; margin-top: 4pt; border-collapse: collapse; }
 thead { display: table-header-group; }
-table, tr, .block, footer { break-inside: avoid; page-break-inside: avoid; }
+table, tr, .block { break-inside: avoid; page-break-inside: avoid; }
 th, td { padding: 3pt; border-bottom: 0.5pt solid ${outlineVariant}; text-align: right; vertical-align: top; }
 thead th { border-bottom: 0.75pt solid ${onSurface}; vertical-align: bottom; font-size: 7pt; word-break: keep-all; }
 th, td + td { overflow-wrap: normal; }
@@ -42,7 +42,7 @@ td small { display: block; white-space: pre-wrap; }
 .step dl { display: inline-flex; }
 .step dl div { min-width: 72pt; }
 .step { margin-top: 6pt; padding-left: 8pt; border-left: 1.5pt solid ${outlineVariant}; }
-footer { margin-top: 18pt; padding-top: 4pt; border-top: 0.5pt solid ${onSurfaceVariant}; }
+
 
 `,
   };

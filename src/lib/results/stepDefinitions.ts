@@ -84,7 +84,7 @@ const STEP_DEFINITIONS: { [Kind in StepKind]: StepDefinition<StepOf<Kind>> } = {
           figures: [
             ['step.recovered', 'load', Math.abs(recovery.duty)],
             ['step.exhaustTemperature', 'temperature', recovery.exhaustAir.tdb],
-            ['step.exhaustHumidity', 'percentage', recovery.exhaustAir.rh],
+            ['step.exhaustHumidity', 'humidityRatio', recovery.exhaustAir.w],
             ['load.condensate', 'waterMassFlow', recovery.condensateFlow],
           ],
           ...(recovery.hasFrostRisk && { warning: 'step.frostRisk', notes: ['step.frostNote'] }),

@@ -13,10 +13,12 @@ import {
 
 const FORMAT_NAME = 'dewcurve-project';
 
-export type ImportFault =
-  'tooLarge' | 'unreadable' | 'foreign' | 'truncated' | 'newerVersion' | 'invalid';
-export type ImportResult =
-  { ok: true; contents: ProjectContents } | { ok: false; fault: ImportFault };
+export type ImportFailure = {
+  fault: 'tooLarge' | 'unreadable' | 'foreign' | 'truncated' | 'newerVersion' | 'invalid';
+  /** The first invalid value, such as "states.3.label". */
+  path?: string;
+};
+type ImportResult = { ok: true; contents: ProjectContents } | ({ ok: false } & ImportFailure);
 
 const headerSchema = versionSchema.extend({ format: z.literal(FORMAT_NAME) });
 
@@ -46,10 +48,11 @@ function parseProjectFile(text: string): ImportResult {
   if (!header) return { ok: false, fault: 'foreign' };
   if (header.version > FORMAT_VERSION) return { ok: false, fault: 'newerVersion' };
 
-  const contents = contentsSchema.safeParse(content).data;
-  return contents && hasUniqueIds(contents)
+  const { data: contents, error } = contentsSchema.safeParse(content);
+  if (error) return { ok: false, fault: 'invalid', path: error.issues[0]?.path.join('.') };
+  return hasUniqueIds(contents)
     ? { ok: true, contents }
-    : { ok: false, fault: 'invalid' };
+    : { ok: false, fault: 'invalid', path: 'id' };
 }
 
 export async function readProjectFile(file: PickedFile): Promise<ImportResult> {

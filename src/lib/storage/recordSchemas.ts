@@ -21,7 +21,7 @@ import {
 } from './fieldSchemas';
 import { screenInputsSchema, toolInputsSchema } from './toolSchemas';
 
-const timestampSchema = z.iso.datetime();
+const timestampSchema = z.iso.datetime({ offset: true });
 const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH);
 
 export const captionSchema = z.object({ label: labelSchema, note: noteSchema });

@@ -25,8 +25,8 @@ function createScene(url: string, ...steps: Step[]): Scene {
 function createChartScene(dryBulb: string, humidity: string, ...steps: Step[]): Scene {
   return createScene(
     '/?sample=empty',
-    ['property.tdb', dryBulb],
     ['property.rh', humidity],
+    ['property.tdb', dryBulb],
     'calculator.showOnChart',
     ...steps,
   );

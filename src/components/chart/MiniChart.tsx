@@ -15,7 +15,7 @@ import { ShapeLayer } from './ShapeLayer';
 
 type Props = { content?: ChartContent; point?: ChartPoint | null; height?: number };
 
-const WIDE_HEIGHT = 380;
+const WIDE_HEIGHT = 420;
 
 function FittedChart({ content, point, height }: Required<Props>): ReactElement {
   const formatter = useFormatter();

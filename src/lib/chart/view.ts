@@ -95,7 +95,10 @@ export function fitView(
   // The saturation curve of very humid air is steep, so fewer kelvins show as much of it.
   const minimumSpan = wMin > 0 ? MIN_FIT_SPAN / 3 : MIN_FIT_SPAN;
   const padding = Math.max((minimumSpan - (warmest - low)) / 2, (warmest - low) * 0.15);
-  const temperatureMin = Math.floor((low - padding) / FIT_STEP) * FIT_STEP;
+  const temperatureMin = Math.max(
+    Math.floor((low - padding) / FIT_STEP) * FIT_STEP,
+    CHART_TEMPERATURE_RANGE.minimum,
+  );
   const temperatureMax = Math.ceil((warmest + padding) / FIT_STEP) * FIT_STEP;
 
   const saturationAtWarmest = getSaturationHumidityRatio(

@@ -1,7 +1,7 @@
 import { act } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { settle } from './renderApp';
+import { flushUpdates } from './renderApp';
 
 /** Runs a whole gesture through `events`. */
 export async function performGesture(testId, events) {
@@ -13,7 +13,7 @@ export async function performGesture(testId, events) {
       { state: State.END, ...events.at(-1) },
     ]),
   );
-  await settle();
+  await flushUpdates();
 }
 
 /** Moves the finger without lifting it, which `fireGestureHandler` cannot do. */

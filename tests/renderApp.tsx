@@ -8,7 +8,7 @@ import { createAppStore } from '../src/store/createAppStore';
 const CHART_SIZE = { width: 390, height: 560 };
 
 /** Runs pending promises and timers, and lays out charts, which Jest does not do by itself. */
-export async function settle() {
+export async function flushUpdates() {
   await act(() => jest.advanceTimersByTimeAsync(50));
   for (const frame of screen.queryAllByTestId('chart-frame')) {
     fireEvent(frame, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...CHART_SIZE } } });
@@ -29,7 +29,7 @@ export async function renderApp({
     ...overrides,
   });
   const store = createAppStore(services);
-  await store.actions.hydrate();
+  await store.actions.hydrateStore();
 
   renderRouter('./app', {
     initialUrl: url,
@@ -42,12 +42,12 @@ export async function renderApp({
     ),
   });
   act(() => void store.actions.checkEntitlement());
-  await settle();
+  await flushUpdates();
   return { services, store };
 }
 
 export async function restartApp({ storage }, options = {}) {
-  await settle();
+  await flushUpdates();
   screen.unmount();
   return renderApp({ storage, ...options });
 }
@@ -57,16 +57,16 @@ export function getControl(name) {
   return screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1);
 }
 
-export async function press(...names) {
+export async function pressControls(...names) {
   for (const name of names) {
     fireEvent.press(getControl(name));
-    await settle();
+    await flushUpdates();
   }
 }
 
 export async function openTab(name) {
   fireEvent.press(screen.getByRole('tab', { name }));
-  await settle();
+  await flushUpdates();
 }
 
 export function getField(label) {
@@ -74,20 +74,20 @@ export function getField(label) {
 }
 
 /** Types each text into the field with that label. */
-export async function fill(textsByLabel) {
+export async function fillFields(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel))
     fireEvent.changeText(getField(label), text);
-  await settle();
+  await flushUpdates();
 }
 
-export async function submit(label) {
+export async function submitField(label) {
   fireEvent(getField(label), 'submitEditing');
-  await settle();
+  await flushUpdates();
 }
 
 /** Changes the selector that shows `currentLabel`, in the English interface. */
 export function selectProperty(currentLabel, propertyName) {
-  return press(`Change property: ${currentLabel}`, new RegExp(`^${propertyName}, `));
+  return pressControls(`Change property: ${currentLabel}`, new RegExp(`^${propertyName}, `));
 }
 
 /** Asserts that figures are on screen, each written as "Label: value unit". */
@@ -114,8 +114,8 @@ export function listChartTexts() {
 
 export async function saveState(label, dryBulb, humidity) {
   await openTab('Calculator');
-  await fill({ 'Dry bulb': dryBulb, 'Relative humidity': humidity });
-  await press('Save state');
-  await fill({ Label: label });
-  await press('Save');
+  await fillFields({ 'Dry bulb': dryBulb, 'Relative humidity': humidity });
+  await pressControls('Save state');
+  await fillFields({ Label: label });
+  await pressControls('Save');
 }

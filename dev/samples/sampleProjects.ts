@@ -26,6 +26,14 @@ function createRecord(
   return { id: createId(), projectId, createdAt, updatedAt: createdAt, label };
 }
 
+function createState(project: Project, label: string, input: StateInput, note = ''): SavedState {
+  return { ...createRecord(project, label), note, input };
+}
+
+function createResult(project: Project, label: string, inputs: ToolInputs): SavedResult {
+  return { ...createRecord(project, label), note: '', inputs };
+}
+
 /** One project with a record of every kind, and an empty second project. */
 export function createOfficeSample(): Sample {
   const project: Project = {
@@ -39,25 +47,16 @@ export function createOfficeSample(): Sample {
     pressureKPa: getPressureAtAltitude(1609.344),
     pressureSource: 'altitude',
   };
-  const createState = (label: string, input: StateInput, note = ''): SavedState => ({
-    ...createRecord(project, label),
-    note,
-    input,
-  });
-  const createResult = (label: string, inputs: ToolInputs): SavedResult => ({
-    ...createRecord(project, label),
-    note: '',
-    inputs,
-  });
 
   const outdoor = createState(
+    project,
     'Outdoor air',
     createHumidityInput(35, 0.4),
     'North side of the roof, in the shade, 14:10.',
   );
-  const returned = createState('Return air, level 3', createHumidityInput(24, 0.5));
-  const entering = createState('Coil entering', createHumidityInput(27, 0.5));
-  const leaving = createState('Coil leaving', createHumidityInput(13, 0.95));
+  const returned = createState(project, 'Return air, level 3', createHumidityInput(24, 0.5));
+  const entering = createState(project, 'Coil entering', createHumidityInput(27, 0.5));
+  const leaving = createState(project, 'Coil leaving', createHumidityInput(13, 0.95));
   const defaults = createDefaultInputs(UNIT_PRESETS.si);
   const envelope = {
     tdb: { minimum: 16, maximum: 20 },
@@ -69,45 +68,50 @@ export function createOfficeSample(): Sample {
     states: [outdoor, returned, entering, leaving],
     limitSets: [{ ...createRecord(project, 'Archive'), envelope }],
     results: [
-      createResult('Cooling coil CC-1', {
+      createResult(project, 'Cooling coil CC-1', {
         ...defaults.coil,
         enteringAir: { stateId: entering.id },
         leavingAir: { stateId: leaving.id },
         ratedCapacity: 35,
       }),
-      createResult('Level 3 load', { ...defaults.load, enteringAir: { stateId: returned.id } }),
-      createResult('Mixing box', {
+      createResult(project, 'Level 3 load', {
+        ...defaults.load,
+        enteringAir: { stateId: returned.id },
+      }),
+      createResult(project, 'Mixing box', {
         ...defaults.mix,
         outdoorAir: { stateId: outdoor.id },
         returnAir: { stateId: returned.id },
       }),
-      createResult('Minimum damper position', { ...defaults.outdoorAir, supplyAirflow: 5000 }),
-      createResult('Open-plan comfort', { ...defaults.roomCheck, air: { stateId: returned.id } }),
+      createResult(project, 'Minimum damper position', {
+        ...defaults.outdoorAir,
+        supplyAirflow: 5000,
+      }),
+      createResult(project, 'Open-plan comfort', {
+        ...defaults.roomCheck,
+        air: { stateId: returned.id },
+      }),
     ],
   };
 }
 
-/** The office project with an air handler, and a state that has no solution at its pressure. */
+/** The office project with an air handler, and a state and a result that have no solution at its pressure. */
 export function createWinterSample(): Sample {
-  const office = createOfficeSample();
+  const { states = [], results = [], ...office } = createOfficeSample();
   const [project = createDefaultProject()] = office.projects ?? [];
-  const airHandler = {
-    ...createDefaultInputs(UNIT_PRESETS.si).airHandler,
-    ...createTemplate('winter'),
-  };
+  const { airHandler, load } = createDefaultInputs(UNIT_PRESETS.si);
+  const unsolvable = createState(
+    project,
+    'Read at another pressure',
+    createStateInput('tdb', 25, 'v', 0.95),
+  );
   return {
     ...office,
-    states: [
-      ...(office.states ?? []),
-      {
-        ...createRecord(project, 'Read at another pressure'),
-        note: '',
-        input: createStateInput('tdb', 25, 'v', 0.95),
-      },
-    ],
+    states: [...states, unsolvable],
     results: [
-      ...(office.results ?? []),
-      { ...createRecord(project, 'Winter design'), note: '', inputs: airHandler },
+      ...results,
+      createResult(project, 'Winter design', { ...airHandler, ...createTemplate('winter') }),
+      createResult(project, 'Earlier load', { ...load, enteringAir: { stateId: unsolvable.id } }),
     ],
   };
 }

@@ -51,6 +51,6 @@ export function createSampleStorage(sampleName: string, fault: string | null): M
 
 export async function openSampleStore(sample: Sample): Promise<AppStore> {
   const store = createAppStore(createFakeServices({ storage: storeSample(sample) }));
-  await store.actions.hydrate();
+  await store.actions.hydrateStore();
   return store;
 }

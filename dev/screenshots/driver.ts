@@ -7,11 +7,11 @@ export type Driver = {
   page: Page;
   translate: Translate;
   /** Presses the control whose name is the translation of `key`. */
-  press: (key: TranslationKey) => Promise<void>;
+  pressControl: (key: TranslationKey) => Promise<void>;
   /** Presses the control whose name starts with `name`. */
-  pressNamed: (name: string) => Promise<void>;
+  pressControlByName: (name: string) => Promise<void>;
   /** Types into the field whose name joins the translations of `keys`. */
-  fill: (keys: TranslationKey[], text: string) => Promise<void>;
+  fillField: (keys: TranslationKey[], text: string) => Promise<void>;
   scrollBy: (distance: number) => Promise<void>;
 };
 
@@ -29,9 +29,9 @@ export function createDriver(page: Page, translate: Translate): Driver {
   return {
     page,
     translate,
-    press: (key) => pressMatching(translate(key), '($|[,:] )'),
-    pressNamed: (name) => pressMatching(name, ''),
-    async fill(keys, text) {
+    pressControl: (key) => pressMatching(translate(key), '($|[,:] )'),
+    pressControlByName: (name) => pressMatching(name, ''),
+    async fillField(keys, text) {
       const field = page.getByRole('textbox', {
         name: keys.map((key) => translate(key)).join(', '),
         exact: true,

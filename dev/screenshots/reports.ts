@@ -17,7 +17,7 @@ export async function printReports(browser: Browser, outputDirectory: string): P
         deviceLocales: [createDeviceLocale(locale)],
       });
       const { actions, getState } = createAppStore(services);
-      await actions.hydrate();
+      await actions.hydrateStore();
       await actions.createReport(selectReportData(getState(), new Set()));
       const [html] = services.contents.values();
       if (!html)

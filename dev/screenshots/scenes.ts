@@ -12,10 +12,13 @@ function createScene(url: string, ...steps: Step[]): Scene {
     url,
     async act(driver) {
       for (const step of steps) {
-        if (typeof step === 'string') await driver.press(step);
+        if (typeof step === 'string') await driver.pressControl(step);
         else if (Array.isArray(step))
-          await driver.fill(step.slice(0, -1) as TranslationKey[], step[step.length - 1] ?? '');
-        else if ('named' in step) await driver.pressNamed(step.named);
+          await driver.fillField(
+            step.slice(0, -1) as TranslationKey[],
+            step[step.length - 1] ?? '',
+          );
+        else if ('named' in step) await driver.pressControlByName(step.named);
         else await driver.scrollBy(step.scroll);
       }
     },
@@ -89,6 +92,9 @@ export const SCENES = {
   'coil-reopened': createScene('/saved?section=results', { named: 'Cooling coil' }),
   'coil-picker': createScene('/tools/coil', 'field.fromSaved'),
   load: createScene('/tools/load'),
+  'load-unavailable': createScene('/saved?section=results&sample=winter', {
+    named: 'Earlier load',
+  }),
   mix: createScene('/tools/mix'),
   'mix-fog': createScene(
     '/tools/mix',

@@ -38,12 +38,19 @@ function fitSubject({ layout, content, context, currentPoint }: ChartSubject): C
   );
 }
 
+function listAddedPoints(previous: ChartContent, next: ChartContent): ChartPoint[] {
+  if (previous === next) return [];
+  const getKey = ({ tdb, w }: ChartPoint): string => `${tdb} ${w}`;
+  const previousKeys = new Set(listContentPoints(previous).map(getKey));
+  return listContentPoints(next).filter((point) => !previousKeys.has(getKey(point)));
+}
+
 /** A change of layout or pressure needs a new view; new data needs one only if it is out of view. */
 function needsNewView(view: ChartView, previous: ChartSubject, next: ChartSubject): boolean {
   if (previous.layout !== next.layout || previous.context !== next.context) return true;
   const projection = createProjection(next.layout, addRoundingMargin(view), NOMINAL_SIZE);
   const changedPoints = [
-    ...(previous.content === next.content ? [] : listContentPoints(next.content)),
+    ...listAddedPoints(previous.content, next.content),
     ...(next.currentPoint && previous.currentPoint !== next.currentPoint
       ? [next.currentPoint]
       : []),

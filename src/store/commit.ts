@@ -11,7 +11,7 @@ const PREFERENCE_COLLECTIONS: CollectionName[] = ['settings', 'lastInputs'];
 export function createCommit(
   { getState, setState }: StoreApi<AppState>,
   writeQueue: WriteQueue,
-): ActionContext['commit'] {
+): ActionContext['commitChanges'] {
   return (changes) => {
     const { collections, skippedRecords, loadFaults } = getState();
     const names = Object.keys(changes) as CollectionName[];

@@ -3,7 +3,8 @@ import type { Services } from '../lib/services';
 import { createWriteQueue } from '../lib/storage/writeQueue';
 import { createCommit } from './commit';
 import { createExportActions, type ExportActions } from './exportActions';
-import { createInitialState, createLoadActions, type LoadActions } from './loadActions';
+import { createInitialState } from './initialState';
+import { createLoadActions, type LoadActions } from './loadActions';
 import { createPreferenceActions, type PreferenceActions } from './preferenceActions';
 import { createProjectActions, type ProjectActions } from './projectActions';
 import { createPurchaseActions, type PurchaseActions } from './purchaseActions';
@@ -20,7 +21,7 @@ export type AppActions = LoadActions &
 
 export type AppStore = StoreApi<AppState> & { actions: AppActions; services: Services };
 
-/** Call `actions.hydrate` before any other action. */
+/** Call `actions.hydrateStore` before any other action. */
 export function createAppStore(services: Services): AppStore {
   const store = createStore<AppState>(() => createInitialState(services));
   const writeQueue = createWriteQueue(services.storage, (hasWriteFailure) =>
@@ -29,7 +30,7 @@ export function createAppStore(services: Services): AppStore {
   const context: ActionContext = {
     ...store,
     services,
-    commit: createCommit(store, writeQueue),
+    commitChanges: createCommit(store, writeQueue),
     flushWrites: writeQueue.flush,
   };
   return {

@@ -30,7 +30,7 @@ export type ExportActions = {
 };
 
 export function createExportActions(context: ActionContext): ExportActions {
-  const { getState, setState, services, commit, flushWrites } = context;
+  const { getState, setState, services, commitChanges, flushWrites } = context;
   let isSharing = false;
 
   /** Android throws if a second share sheet opens while one is showing. */
@@ -54,7 +54,7 @@ export function createExportActions(context: ActionContext): ExportActions {
     const { reports } = getState().collections;
     return (
       !reports.some((report) => report.id === id) ||
-      commit({ reports: reports.filter((report) => report.id !== id) })
+      commitChanges({ reports: reports.filter((report) => report.id !== id) })
     );
   }
 
@@ -71,7 +71,7 @@ export function createExportActions(context: ActionContext): ExportActions {
       reportAuthor: selectReportHeading(state).author.trim(),
     };
     return (
-      commit({ settings: [settings], reports: [...state.collections.reports, report] }) &&
+      commitChanges({ settings: [settings], reports: [...state.collections.reports, report] }) &&
       flushWrites()
     );
   }

@@ -1,8 +1,4 @@
-import {
-  createDefaultInputs,
-  createDefaultProject,
-  createDefaultSettings,
-} from '../lib/records/defaults';
+import { createDefaultInputs, createDefaultProject } from '../lib/records/defaults';
 import { loadCollection } from '../lib/storage/collection';
 import {
   COLLECTION_NAMES,
@@ -14,7 +10,7 @@ import { selectFormatter, selectSettings } from './selectors';
 import type { ActionContext, AppState } from './state';
 
 export type LoadActions = {
-  hydrate: () => Promise<void>;
+  hydrateStore: () => Promise<void>;
   retryLoad: () => Promise<void>;
   /** Overwrites every key that could not be loaded. Call it only after the user confirms. */
   discardUnloadedData: () => void;
@@ -43,7 +39,7 @@ export function createLoadActions({
   getState,
   setState,
   services,
-  commit,
+  commitChanges,
 }: ActionContext): LoadActions {
   async function loadCollections(names: CollectionName[]): Promise<void> {
     const loaded = await Promise.all(
@@ -70,12 +66,12 @@ export function createLoadActions({
     // The first launch stores the default project and settings that the state starts with.
     for (const name of ['projects', 'settings'] as const) {
       if (names.includes(name) && !stored[name] && !getState().loadFaults[name])
-        commit({ [name]: state.collections[name] });
+        commitChanges({ [name]: state.collections[name] });
     }
   }
 
   return {
-    async hydrate() {
+    async hydrateStore() {
       await loadCollections(COLLECTION_NAMES);
       setState({
         isHydrated: true,
@@ -90,37 +86,10 @@ export function createLoadActions({
         projects: state.loadFaults.projects ? recoverProjects(state) : state.collections.projects,
       };
       setState({ loadFaults: {} });
-      commit(Object.fromEntries(listFaultyNames(state).map((name) => [name, collections[name]])));
+      commitChanges(
+        Object.fromEntries(listFaultyNames(state).map((name) => [name, collections[name]])),
+      );
     },
     dismissSkippedNotice: () => setState({ isSkippedNoticeDismissed: true }),
-  };
-}
-
-export function createInitialState({ deviceLocales }: ActionContext['services']): AppState {
-  const settings = createDefaultSettings(deviceLocales);
-  return {
-    isHydrated: false,
-    deviceLocales,
-    collections: {
-      settings: [settings],
-      lastInputs: [],
-      projects: [createDefaultProject()],
-      states: [],
-      limitSets: [],
-      results: [],
-      reports: [],
-    },
-    skippedRecords: {},
-    loadFaults: {},
-    isSkippedNoticeDismissed: false,
-    hasWriteFailure: false,
-    defaultInputs: createDefaultInputs(settings.units),
-    drafts: {},
-    openedResultIds: {},
-    lastSavedIds: [],
-    reportHeading: null,
-    appStoreStatus: 'pending',
-    purchaseRefusalReason: null,
-    notice: null,
   };
 }

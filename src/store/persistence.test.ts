@@ -192,8 +192,8 @@ describe('the size limit', () => {
 });
 
 test('after any sequence of actions, reloading gives the same state', async () => {
-  const pick = (records, index) => records[index % records.length];
-  const pickStateId = ({ getState }, index) => pick(selectStates(getState()), index)?.id;
+  const pickRecord = (records, index) => records[index % records.length];
+  const pickStateId = ({ getState }, index) => pickRecord(selectStates(getState()), index)?.id;
   const commands = {
     saveState: (store, index) => saveState(store, `State ${index}`, '"\\\n🌡'),
     updateState: (store, index) =>
@@ -207,12 +207,14 @@ test('after any sequence of actions, reloading gives the same state', async () =
       );
     },
     deleteResult: ({ actions, getState }, index) =>
-      actions.deleteResult(pick(selectResults(getState()), index)?.id),
+      actions.deleteResult(pickRecord(selectResults(getState()), index)?.id),
     setPressure: ({ actions }, index) => actions.updateProject({ pressureKPa: 50 + index }),
     duplicateProject: ({ actions }) => actions.duplicateProject(),
     deleteProject: ({ actions }) => actions.deleteProject(),
     switchProject: ({ actions, getState }, index) =>
-      actions.updateSettings({ activeProjectId: pick(getState().collections.projects, index).id }),
+      actions.updateSettings({
+        activeProjectId: pickRecord(getState().collections.projects, index).id,
+      }),
     typeReading: ({ actions }, index) =>
       actions.setCalculatorInput(createHumidityInput(2 * index, 0.5)),
     failWrites: ({ storage }, index) => (storage.remainingWriteCount = index % 3),

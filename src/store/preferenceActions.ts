@@ -21,10 +21,10 @@ export type PreferenceActions = {
 export function createPreferenceActions({
   getState,
   setState,
-  commit,
+  commitChanges,
 }: ActionContext): PreferenceActions {
   function updateSettings(changes: Partial<Settings>): void {
-    commit({ settings: [{ ...selectSettings(getState()), ...changes }] });
+    commitChanges({ settings: [{ ...selectSettings(getState()), ...changes }] });
   }
 
   function setDraft(draft: Draft<ScreenInputs>): void {
@@ -32,7 +32,7 @@ export function createPreferenceActions({
     setState({ drafts: { ...drafts, [draft.kind]: draft } });
     const inputs = screenInputsSchema.safeParse(draft).data;
     if (inputs)
-      commit({
+      commitChanges({
         lastInputs: [...collections.lastInputs.filter(({ kind }) => kind !== inputs.kind), inputs],
       });
   }

@@ -34,7 +34,7 @@ export function createProjectActions({
   getState,
   setState,
   services,
-  commit,
+  commitChanges,
   flushWrites,
 }: ActionContext): ProjectActions {
   function getUnusedName(project: Project): string {
@@ -51,7 +51,7 @@ export function createProjectActions({
 
   function addProject({ project, states, limitSets, results }: ProjectContents): boolean {
     const { collections } = getState();
-    return commit({
+    return commitChanges({
       projects: [...collections.projects, { ...project, name: getUnusedName(project) }],
       states: [...collections.states, ...states],
       limitSets: [...collections.limitSets, ...limitSets],
@@ -74,7 +74,7 @@ export function createProjectActions({
     },
     updateProject(changes) {
       const active = selectActiveProject(getState());
-      return commit({
+      return commitChanges({
         projects: getState().collections.projects.map((project) =>
           project === active ? { ...project, ...changes } : project,
         ),
@@ -92,7 +92,7 @@ export function createProjectActions({
       if (collections.projects.length === 1) return false;
 
       const isKept = ({ projectId }: { projectId: string }): boolean => projectId !== id;
-      const isCommitted = commit({
+      const isCommitted = commitChanges({
         reports: collections.reports.filter(isKept),
         results: collections.results.filter(isKept),
         limitSets: collections.limitSets.filter(isKept),

@@ -14,7 +14,7 @@ export function createPurchaseActions({
   getState,
   setState,
   services,
-  commit,
+  commitChanges,
 }: ActionContext): PurchaseActions {
   /** If the app store fails, the last known answer stays in the settings. */
   async function applyAnswer(request: () => Promise<StoreAnswer>): Promise<void> {
@@ -23,7 +23,7 @@ export function createPurchaseActions({
       const { isUnlocked, reason } = await request();
       const settings = selectSettings(getState());
       if (settings.wasUnlocked !== isUnlocked)
-        commit({ settings: [{ ...settings, wasUnlocked: isUnlocked }] });
+        commitChanges({ settings: [{ ...settings, wasUnlocked: isUnlocked }] });
       setState({ appStoreStatus: 'answered', purchaseRefusalReason: reason ?? null });
     } catch {
       setState({ appStoreStatus: 'unreachable' });

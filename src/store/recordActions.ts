@@ -46,7 +46,11 @@ function removeRecord<T extends RecordBase>(records: T[], id: string): T[] {
   return records.filter((record) => record.id !== id);
 }
 
-export function createRecordActions({ getState, setState, commit }: ActionContext): RecordActions {
+export function createRecordActions({
+  getState,
+  setState,
+  commitChanges,
+}: ActionContext): RecordActions {
   const getStates = (): SavedState[] => getState().collections.states;
   const getResults = (): SavedResult[] => getState().collections.results;
   const getLimitSets = (): LimitSet[] => getState().collections.limitSets;
@@ -67,7 +71,7 @@ export function createRecordActions({ getState, setState, commit }: ActionContex
 
   /** Commits changes whose states and results each end with a new record. */
   function commitNewRecords(changes: Partial<Collections>): boolean {
-    if (!commit(changes)) return false;
+    if (!commitChanges(changes)) return false;
     setState({
       lastSavedIds: [changes.states, changes.results].flatMap(
         (records) => records?.[records.length - 1]?.id ?? [],
@@ -84,9 +88,9 @@ export function createRecordActions({ getState, setState, commit }: ActionContex
   return {
     saveState: (input, caption) => commitNewRecords({ states: appendState(input, caption) }),
     updateState: (id, caption) =>
-      commit({ states: updateRecord<SavedState>(getStates(), id, caption) }),
+      commitChanges({ states: updateRecord<SavedState>(getStates(), id, caption) }),
     deleteState: (id) =>
-      commit({ results: removeDependents(id), states: removeRecord(getStates(), id) }),
+      commitChanges({ results: removeDependents(id), states: removeRecord(getStates(), id) }),
     saveResult(inputs, caption) {
       const resultingAir = describeResult(inputs, selectEnvironment(getState()))?.resultingAir;
       const settings = selectSettings(getState());
@@ -103,15 +107,15 @@ export function createRecordActions({ getState, setState, commit }: ActionContex
       });
     },
     updateResult: (id, changes) =>
-      commit({ results: updateRecord<SavedResult>(getResults(), id, changes) }),
-    deleteResult: (id) => commit({ results: removeRecord(getResults(), id) }),
+      commitChanges({ results: updateRecord<SavedResult>(getResults(), id, changes) }),
+    deleteResult: (id) => commitChanges({ results: removeRecord(getResults(), id) }),
     saveLimitSet(label, envelope) {
       const limitSet = { ...createRecordBase(), label, envelope };
-      return commit({ limitSets: [...getLimitSets(), limitSet] }) ? limitSet.id : null;
+      return commitChanges({ limitSets: [...getLimitSets(), limitSet] }) ? limitSet.id : null;
     },
     updateLimitSet: (id, label, envelope) =>
-      commit({ limitSets: updateRecord(getLimitSets(), id, { label, envelope }) }),
+      commitChanges({ limitSets: updateRecord(getLimitSets(), id, { label, envelope }) }),
     deleteLimitSet: (id) =>
-      commit({ results: removeDependents(id), limitSets: removeRecord(getLimitSets(), id) }),
+      commitChanges({ results: removeDependents(id), limitSets: removeRecord(getLimitSets(), id) }),
   };
 }

@@ -40,7 +40,7 @@ export type ActionContext = Pick<StoreApi<AppState>, 'getState' | 'setState'> & 
    * Applies `changes` and writes them in key order: list a parent before its dependents when
    * creating, and after them when deleting. If it refuses, it changes nothing, shows why, and returns false.
    */
-  commit: (changes: Partial<Collections>) => boolean;
+  commitChanges: (changes: Partial<Collections>) => boolean;
   /** Resolves to whether every committed change is in storage. */
   flushWrites: () => Promise<boolean>;
 };

@@ -4,22 +4,22 @@ import { createFakeEntitlement } from '../../dev/fakes/entitlement';
 import * as stateDraft from '../../src/lib/units/stateDraft';
 import {
   expectFigures,
-  fill,
+  fillFields,
   getControl,
   getField,
   openTab,
-  press,
+  pressControls,
   renderApp,
   restartApp,
   selectProperty,
-  settle,
-  submit,
+  flushUpdates,
+  submitField,
 } from '../renderApp';
 
 describe('Calculator', () => {
   test('25 °C and 50 % give the published properties', async () => {
     await renderApp();
-    await fill({ 'Dry bulb': '25', 'Relative humidity': '50' });
+    await fillFields({ 'Dry bulb': '25', 'Relative humidity': '50' });
     expectFigures(
       'Humidity ratio: 9.88 g/kg',
       'Dew point: 13.9 °C',
@@ -31,14 +31,14 @@ describe('Calculator', () => {
   test('dew point is not offered after humidity ratio', async () => {
     await renderApp();
     await selectProperty('Dry bulb', 'Humidity ratio');
-    await press('Change property: Relative humidity');
+    await pressControls('Change property: Relative humidity');
     expect(screen.getAllByRole('radio')).toHaveLength(6);
     expect(screen.queryByText('Dew point')).toBeNull();
   });
 
   test('95 °C shows a range error and disables Save', async () => {
     await renderApp();
-    await fill({ 'Dry bulb': '95' });
+    await fillFields({ 'Dry bulb': '95' });
     expect(screen.getByText('Dry bulb can’t be above 90.0 °C.')).toBeOnTheScreen();
     expect(getControl('Save state')).toBeDisabled();
   });
@@ -46,15 +46,15 @@ describe('Calculator', () => {
   test('a dew point above the dry bulb shows an error and no results', async () => {
     await renderApp();
     await selectProperty('Relative humidity', 'Dew point');
-    await fill({ 'Dry bulb': '15', 'Dew point': '20' });
+    await fillFields({ 'Dry bulb': '15', 'Dew point': '20' });
     expect(screen.getByText('Dew point can’t be above the dry bulb, 15.0 °C.')).toBeOnTheScreen();
     expectFigures('Enthalpy: — kJ/kg');
   });
 
   test('the sign button starts a negative number without an error', async () => {
     await renderApp();
-    await fill({ 'Dry bulb': '' });
-    await press('Change sign: Dry bulb');
+    await fillFields({ 'Dry bulb': '' });
+    await pressControls('Change sign: Dry bulb');
     expect(getField('Dry bulb')).toHaveDisplayValue('−');
     expect(screen.queryByText(/Enter a plain number/)).toBeNull();
   });
@@ -69,7 +69,7 @@ describe('Calculator', () => {
 
   test('tapping a result makes it an input', async () => {
     await renderApp();
-    await press('Wet bulb: 17.9 °C');
+    await pressControls('Wet bulb: 17.9 °C');
     expect(getField('Wet bulb')).toHaveDisplayValue('17.9');
   });
 
@@ -77,7 +77,7 @@ describe('Calculator', () => {
     const copyText = jest.fn();
     await renderApp({ copyText });
     fireEvent(getControl('Wet bulb: 17.9 °C'), 'longPress');
-    await settle();
+    await flushUpdates();
     expect(copyText).toHaveBeenCalledWith(
       expect.stringMatching(/Wet bulb 17\.9\s°C\n[^]*Pressure 101\.325\skPa/),
     );
@@ -85,7 +85,7 @@ describe('Calculator', () => {
 
   test('RH below freezing names its convention and the other one', async () => {
     await renderApp();
-    await fill({ 'Dry bulb': '-20' });
+    await fillFields({ 'Dry bulb': '-20' });
     expectFigures('RH over ice: 50.0 %');
     expect(
       screen.getByText(/^Equals 41\.\d % RH over water, as the Magnus method reads it/),
@@ -94,7 +94,7 @@ describe('Calculator', () => {
 
   test('the last inputs survive a restart', async () => {
     const { services } = await renderApp();
-    await fill({ 'Dry bulb': '31,5' });
+    await fillFields({ 'Dry bulb': '31,5' });
     await restartApp(services);
     expect(getField('Dry bulb')).toHaveDisplayValue('31.5');
   });
@@ -105,11 +105,11 @@ describe('Calculator', () => {
     const evaluate = jest.spyOn(stateDraft, 'evaluateStateDraft').mockImplementation(() => {
       throw new Error('Simulated rendering error');
     });
-    await fill({ 'Dry bulb': '30' });
+    await fillFields({ 'Dry bulb': '30' });
     expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
     evaluate.mockRestore();
     jest.mocked(console.error).mockClear();
-    await press('Retry');
+    await pressControls('Retry');
     expectFigures('Dry bulb: 30.0 °C');
   });
 });
@@ -127,7 +127,7 @@ test('while the keyboard is open, a tool shows its result and Done above it', as
 describe('Settings', () => {
   test('°F and atm convert every display', async () => {
     await renderApp({ url: '/settings' });
-    await press('Temperature, °C', '°F', 'Pressure, kPa', 'atm');
+    await pressControls('Temperature, °C', '°F', 'Pressure, kPa', 'atm');
     await openTab('Calculator');
     expectFigures('Dry bulb: 77.0 °F', 'Dew point: 57.0 °F', 'Project: My project, 1 atm');
   });
@@ -144,23 +144,23 @@ describe('Settings', () => {
 
   test('a language change applies at once', async () => {
     await renderApp({ url: '/settings' });
-    await press('Language, English', '日本語');
+    await pressControls('Language, English', '日本語');
     expect(screen.getByRole('tab', { name: '設定' })).toBeOnTheScreen();
   });
 
-  test('a pressure applies on submit, not while it is typed', async () => {
+  test('a pressure applies on submitField, not while it is typed', async () => {
     const { store } = await renderApp({ url: '/settings' });
-    await fill({ Pressure: '82.5' });
+    await fillFields({ Pressure: '82.5' });
     expect(store.getState().collections.projects[0].pressureKPa).toBe(101.325);
-    await submit('Pressure');
+    await submitField('Pressure');
     await openTab('Calculator');
     expectFigures('Humidity ratio: 12.18 g/kg');
   });
 
   test('1013 kPa is a range error and recomputes nothing', async () => {
     await renderApp({ url: '/settings' });
-    await fill({ Pressure: '1013' });
-    await submit('Pressure');
+    await fillFields({ Pressure: '1013' });
+    await submitField('Pressure');
     expect(screen.getByText('Pressure: Enter a value from 50 kPa to 110 kPa.')).toBeOnTheScreen();
     await openTab('Calculator');
     expectFigures('Humidity ratio: 9.88 g/kg');
@@ -168,7 +168,7 @@ describe('Settings', () => {
 
   test('About states that no data is collected', async () => {
     await renderApp({ url: '/settings' });
-    await press('About');
+    await pressControls('About');
     expect(screen.getByText('No data is collected')).toBeOnTheScreen();
   });
 });
@@ -176,13 +176,13 @@ describe('Settings', () => {
 describe('purchase gate', () => {
   test('a purchase unlocks the app', async () => {
     await renderApp({ entitlement: createFakeEntitlement('locked') });
-    await press('Unlock');
+    await pressControls('Unlock');
     expectFigures('Dry bulb: 25.0 °C');
   });
 
   test('a refused purchase stays locked and shows the reason', async () => {
     await renderApp({ entitlement: createFakeEntitlement('refused') });
-    await press('Unlock');
+    await pressControls('Unlock');
     expect(
       screen.getByText('The store refused the purchase: The payment was declined.'),
     ).toBeOnTheScreen();
@@ -194,7 +194,7 @@ describe('purchase gate', () => {
     await restartApp(services, { entitlement });
     expect(screen.getByText(/Dewcurve stays unlocked/)).toBeOnTheScreen();
     entitlement.mode = 'unlocked';
-    await press('Retry');
+    await pressControls('Retry');
     expect(screen.queryByText(/Dewcurve stays unlocked/)).toBeNull();
   });
 

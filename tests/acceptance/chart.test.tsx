@@ -7,16 +7,16 @@ import { moveFinger, performGesture } from '../chartGestures';
 import { createAir, expectWithin } from '../fixtures/air';
 import {
   expectFigures,
-  fill,
+  fillFields,
   getControl,
   getField,
   listChartTexts,
   openTab,
-  press,
+  pressControls,
   renderApp,
   restartApp,
   saveState,
-  settle,
+  flushUpdates,
 } from '../renderApp';
 
 const buildChartGeometry = jest.spyOn(geometry, 'buildChartGeometry');
@@ -54,7 +54,7 @@ test.each(['Psychrometric', 'Mollier h-x'])(
   'a drag in the %s layout gives the readout and the Calculator the same numbers',
   async (layout) => {
     await renderChart();
-    await press('Layers', layout, 'Close');
+    await pressControls('Layers', layout, 'Close');
     await performGesture('chart-drag', [
       getPixel({ tdb: 26, w: 0.009 }),
       getPixel({ tdb: 30.04, w: 0.006492 }),
@@ -128,19 +128,27 @@ test('a pinch zooms on release, and the fit button restores the view', async () 
     [1, 2].map((scale) => ({ scale, focalX: 150, focalY: 300 })),
   );
   expect(getTemperatureSpan()).toBeCloseTo(initialSpan / 2);
-  await press('Fit to data');
+  await pressControls('Fit to data');
   expect(getTemperatureSpan()).toBe(initialSpan);
 });
 
 test('a release on the border of a zoomed view keeps the view', async () => {
   await renderChart();
-  await press('Zoom in', 'Zoom in');
+  await pressControls('Zoom in', 'Zoom in');
   const expected = getView();
   for (const x of [-50, 1000])
     await performGesture('chart-drag', [
       { x, y: 1000 },
       { x, y: 1000 },
     ]);
+  expect(getView()).toEqual(expected);
+});
+
+test('switching a line layer keeps the zoom', async () => {
+  await renderChart({ sample: createOfficeSample() });
+  await pressControls('Zoom in', 'Zoom in');
+  const expected = getView();
+  await pressControls('Layers', 'Wet-bulb lines', 'Close');
   expect(getView()).toEqual(expected);
 });
 
@@ -157,8 +165,8 @@ test('two fingers pan the view', async () => {
 test('Show on chart brings a distant point into view', async () => {
   await renderChart();
   await openTab('Calculator');
-  await fill({ 'Dry bulb': '85', 'Relative humidity': '90' });
-  await press('Show on chart');
+  await fillFields({ 'Dry bulb': '85', 'Relative humidity': '90' });
+  await pressControls('Show on chart');
   expect(isInsidePlot(getPixel(createAir({ tdb: 85, rh: 0.9 })), getGeometry().plot)).toBe(true);
 });
 
@@ -167,13 +175,13 @@ test('a screen reader can step the point', async () => {
   fireEvent(getControl('Dry bulb'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
-  await settle();
+  await flushUpdates();
   expect(readReadout('Dry bulb')).toBe('26.0 °C');
 });
 
 test('a layer choice survives a restart', async () => {
   const { services } = await renderChart({ sample: createOfficeSample() });
-  await press('Coil lines');
+  await pressControls('Coil lines');
   await restartApp(services, { url: '/chart' });
   expect(listChartTexts()).not.toContain('SHR 0.71');
 });

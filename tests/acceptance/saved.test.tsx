@@ -5,17 +5,17 @@ import { COLORS } from '../../src/constants/theme';
 import * as airText from '../../src/lib/i18n/airText';
 import {
   expectFigures,
-  fill,
+  fillFields,
   getControl,
   getField,
   openTab,
-  press,
+  pressControls,
   renderApp,
   restartApp,
   saveState,
   selectProperty,
-  settle,
-  submit,
+  flushUpdates,
+  submitField,
 } from '../renderApp';
 
 const renderOffice = (options) =>
@@ -23,8 +23,8 @@ const renderOffice = (options) =>
 
 async function changePressure(text) {
   await openTab('Settings');
-  await fill({ Pressure: text });
-  await submit('Pressure');
+  await fillFields({ Pressure: text });
+  await submitField('Pressure');
 }
 
 describe('states', () => {
@@ -37,7 +37,7 @@ describe('states', () => {
 
   test('Save is disabled while the input is invalid', async () => {
     await renderApp();
-    await fill({ 'Relative humidity': '101' });
+    await fillFields({ 'Relative humidity': '101' });
     expect(getControl('Save state')).toBeDisabled();
   });
 
@@ -54,58 +54,58 @@ describe('states', () => {
     ['x'.repeat(41), 'Use at most 40 characters. This has 41.'],
   ])('the label "%s" cannot be saved', async (label, message) => {
     await renderApp();
-    await press('Save state');
-    await fill({ Label: label });
+    await pressControls('Save state');
+    await fillFields({ Label: label });
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(getControl('Save')).toBeDisabled();
   });
 
   test('closing the label sheet asks before it discards typed text', async () => {
     await renderApp();
-    await press('Save state');
-    await fill({ Note: 'By the window' });
-    await press('Close', 'Cancel');
+    await pressControls('Save state');
+    await fillFields({ Note: 'By the window' });
+    await pressControls('Close', 'Cancel');
     expect(getField('Note')).toHaveDisplayValue('By the window');
   });
 
   test('the row menu edits the label', async () => {
     await renderOffice();
-    await press('Actions: Outdoor air', 'Edit label and note');
-    await fill({ Label: 'Roof' });
-    await press('Save');
+    await pressControls('Actions: Outdoor air', 'Edit label and note');
+    await fillFields({ Label: 'Roof' });
+    await pressControls('Save');
     expectFigures('1, Roof');
   });
 
   test('numbers close up after a delete by swipe', async () => {
     await renderOffice();
     fireEvent.press(screen.getByLabelText('Delete: Outdoor air', { includeHiddenElements: true }));
-    await settle();
-    await press('Delete');
+    await flushUpdates();
+    await pressControls('Delete');
     expectFigures('1, Return air, level 3', '3, Coil leaving');
   });
 
   test('the detail shows the note and opens the state in the Calculator', async () => {
     await renderOffice();
-    await press(/^Outdoor air, /);
+    await pressControls(/^Outdoor air, /);
     expect(screen.getByText(/North side of the roof/)).toBeOnTheScreen();
-    await press('Open in Calculator');
+    await pressControls('Open in Calculator');
     expect(getField('Dry bulb')).toHaveDisplayValue('35');
   });
 
   test('a long list can be searched', async () => {
     await renderApp({ url: '/saved', sample: createSurveySample(60) });
-    await fill({ Search: 'room 158' });
+    await fillFields({ Search: 'room 158' });
     expect(screen.getAllByRole('checkbox')).toEqual([getControl('58, Room 158')]);
   });
 
   test('switching units and back leaves the stored states unchanged', async () => {
     const { services } = await renderOffice({ url: '/settings' });
     const expected = services.storage.items.get('dewcurve/states');
-    await press('I-P (US)');
+    await pressControls('I-P (US)');
     await openTab('Saved');
     expectFigures('Outdoor air, 95.0 °F · 40.0 % RH');
     await openTab('Settings');
-    await press('SI (metric)');
+    await pressControls('SI (metric)');
     expect(services.storage.items.get('dewcurve/states')).toBe(expected);
   });
 
@@ -113,7 +113,7 @@ describe('states', () => {
     await renderOffice();
     await openTab('Calculator');
     const summarizeState = jest.spyOn(airText, 'summarizeState');
-    await fill({ 'Dry bulb': '26' });
+    await fillFields({ 'Dry bulb': '26' });
     expect(summarizeState).not.toHaveBeenCalled();
   });
 
@@ -123,7 +123,7 @@ describe('states', () => {
     await saveState('Lobby', '22', '45');
     expectFigures('1, Lobby');
     services.storage.remainingWriteCount = Infinity;
-    await press('Retry');
+    await pressControls('Retry');
     expect(services.storage.items.get('dewcurve/states')).toContain('Lobby');
   });
 
@@ -132,7 +132,7 @@ describe('states', () => {
     await renderApp({ url: '/saved', storage });
     expect(screen.getByText(/^Stored data could not be read \(states\)/)).toBeOnTheScreen();
     storage.unreadableKeys.clear();
-    await press('Retry');
+    await pressControls('Retry');
     expectFigures('1, Outdoor air');
   });
 });
@@ -140,20 +140,20 @@ describe('states', () => {
 describe('Compare', () => {
   test('an increase is red and a decrease is blue', async () => {
     await renderOffice();
-    await press('3, Coil entering', '4, Coil leaving', 'Compare');
+    await pressControls('3, Coil entering', '4, Coil leaving', 'Compare');
     expect(screen.getByText('+45.0')).toHaveStyle({ color: COLORS.light.increase });
     expect(screen.getByText('−14.0')).toHaveStyle({ color: COLORS.light.decrease });
   });
 
   test('a difference below display resolution is grey', async () => {
     await renderOffice();
-    await press('Compare', /^Return air/, /^Coil entering/, 'Compare');
+    await pressControls('Compare', /^Return air/, /^Coil entering/, 'Compare');
     expect(screen.getByText('0.0')).toHaveStyle({ color: COLORS.light.onSurfaceVariant });
   });
 
   test('swapping the columns reverses the sign of a difference in °F', async () => {
     await renderOffice({ locale: 'en-US' });
-    await press('3, Coil entering', '4, Coil leaving', 'Compare', 'Swap columns');
+    await pressControls('3, Coil entering', '4, Coil leaving', 'Compare', 'Swap columns');
     expectFigures('Dry bulb, °F: 55.4; 80.6; +25.2');
   });
 });
@@ -161,9 +161,9 @@ describe('Compare', () => {
 describe('projects', () => {
   test('a new project starts empty at its own altitude', async () => {
     await renderOffice();
-    await press(/^Project: /, 'New project', 'Altitude');
-    await fill({ Name: 'Bogotá', Altitude: '2,640' });
-    await press('Save');
+    await pressControls(/^Project: /, 'New project', 'Altitude');
+    await fillFields({ Name: 'Bogotá', Altitude: '2,640' });
+    await pressControls('Save');
     expectFigures('Project: Bogotá, 2,640 m');
     expect(screen.getByText(/^No saved states yet/)).toBeOnTheScreen();
   });
@@ -177,37 +177,37 @@ describe('projects', () => {
   test('a new project instead leaves the first one at its pressure', async () => {
     await renderOffice();
     await changePressure('84');
-    await press('Start a new project');
+    await pressControls('Start a new project');
     await openTab('Saved');
-    await press('Project: Office AHU (2), 84 kPa', 'Office AHU');
+    await pressControls('Project: Office AHU (2), 84 kPa', 'Office AHU');
     expectFigures('Project: Office AHU, 101.325 kPa', '1, Outdoor air');
   });
 
   test('a state without a solution is flagged, and returns with the pressure', async () => {
     await renderApp();
     await selectProperty('Relative humidity', 'Specific volume');
-    await press('Save state', 'Save');
+    await pressControls('Save state', 'Save');
     await changePressure('105');
-    await press('Recalculate');
+    await pressControls('Recalculate');
     await openTab('Saved');
     expectFigures('State 1, No solution at this pressure');
     await openTab('Settings');
-    await press('Reset to sea level', 'Recalculate');
+    await pressControls('Reset to sea level', 'Recalculate');
     await openTab('Saved');
     expectFigures('State 1, 25.0 °C · 50.0 % RH');
   });
 
   test('a duplicate has the same states', async () => {
     await renderOffice();
-    await press(/^Project: /, 'Duplicate project', 'Close');
+    await pressControls(/^Project: /, 'Duplicate project', 'Close');
     expectFigures(/^Project: Office AHU \(2\)/, '4, Coil leaving');
   });
 
   test('deleting says what goes with the project, and the last one cannot be deleted', async () => {
     await renderOffice();
-    await press(/^Project: /, 'Delete project');
+    await pressControls(/^Project: /, 'Delete project');
     expect(screen.getByText(/States: 4, results: 5, own limits: 1, reports: 0/)).toBeOnTheScreen();
-    await press('Delete');
+    await pressControls('Delete');
     expect(screen.queryByText('Delete project')).toBeNull();
   });
 });

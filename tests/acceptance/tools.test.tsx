@@ -1,19 +1,19 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { createOfficeSample } from '../../dev/samples/sampleProjects';
+import { createOfficeSample, createWinterSample } from '../../dev/samples/sampleProjects';
 import { createAir, expectWithin, expectWithinPercent } from '../fixtures/air';
 import {
   expectFigures,
-  fill,
+  fillFields,
   getControl,
   getField,
   listChartTexts,
   openTab,
-  press,
+  pressControls,
   readFigure,
   renderApp,
   restartApp,
   selectProperty,
-  settle,
+  flushUpdates,
 } from '../renderApp';
 
 const COIL_READINGS = {
@@ -27,8 +27,8 @@ const COIL_READINGS = {
 describe('Coil', () => {
   test('one tap and five fields give the worked case', async () => {
     await renderApp({ url: '/tools', locale: 'en-GB' });
-    await press('Coil');
-    await fill(COIL_READINGS);
+    await pressControls('Coil');
+    await fillFields(COIL_READINGS);
     expect(screen.getByText('Dehumidifying')).toBeOnTheScreen();
     expectFigures(
       'Total cooling: 32.33 kW',
@@ -41,28 +41,28 @@ describe('Coil', () => {
 
   test('Add to chart shows the arrow with its SHR', async () => {
     await renderApp({ url: '/tools/coil' });
-    await fill(COIL_READINGS);
-    await press('Add to chart', 'Save');
+    await fillFields(COIL_READINGS);
+    await pressControls('Add to chart', 'Save');
     expect(screen).toHavePathname('/chart');
     expect(listChartTexts()).toContain('SHR 0.71');
   });
 
   test('a rated capacity gives the percentage delivered', async () => {
     await renderApp({ url: '/tools/coil' });
-    await fill({ ...COIL_READINGS, 'Rated capacity': '40' });
+    await fillFields({ ...COIL_READINGS, 'Rated capacity': '40' });
     expectFigures('Of rated: 81 %');
   });
 
   test('a heating coil says that it has no apparatus dew point', async () => {
     await renderApp({ url: '/tools/coil' });
-    await fill({ 'Leaving air, Dry bulb': '40', 'Leaving air, Relative humidity': '24' });
+    await fillFields({ 'Leaving air, Dry bulb': '40', 'Leaving air, Relative humidity': '24' });
     expect(screen.getByText(/this coil heats the air/)).toBeOnTheScreen();
   });
 
   test('an airflow that is zero, negative or absurd gets an error and no result', async () => {
     await renderApp({ url: '/tools/coil' });
     for (const airflow of ['0', '-5', '99999999']) {
-      await fill({ Airflow: airflow });
+      await fillFields({ Airflow: airflow });
       expect(
         screen.getByText('Airflow: Enter a value from 1 m³/h to 2,000,000 m³/h.'),
       ).toBeOnTheScreen();
@@ -79,8 +79,8 @@ describe('Coil', () => {
 
   test('typed text is still there after leaving the tool', async () => {
     await renderApp({ url: '/tools/coil' });
-    await fill({ Airflow: '12abc' });
-    await press('Back', 'Coil');
+    await fillFields({ Airflow: '12abc' });
+    await pressControls('Back', 'Coil');
     expect(getField('Airflow')).toHaveDisplayValue('12abc');
   });
 });
@@ -88,7 +88,7 @@ describe('Coil', () => {
 describe('Load', () => {
   test('saved states can be picked as supply and return', async () => {
     await renderApp({ url: '/tools/load', sample: createOfficeSample() });
-    await press(
+    await pressControls(
       'From Saved: Return air',
       'Coil entering',
       'From Saved: Supply air',
@@ -99,22 +99,22 @@ describe('Load', () => {
 
   test('warm, humid supply air is heating with moisture addition', async () => {
     await renderApp({ url: '/tools/load' });
-    await fill({ 'Supply air, Dry bulb': '35', 'Supply air, Relative humidity': '35' });
+    await fillFields({ 'Supply air, Dry bulb': '35', 'Supply air, Relative humidity': '35' });
     expectFigures(/^Total heating: \d/, /^Moisture addition: \d/, 'Condensate: 0.00 L/h');
   });
 
   test('standard air has a mass flow of 1.204 kg per m³', async () => {
     await renderApp({ url: '/tools/load' });
-    await fill({ Airflow: '3600' });
-    await press('Standard air');
+    await fillFields({ Airflow: '3600' });
+    await pressControls('Standard air');
     expectFigures('Dry-air flow: 1.204 kg/s');
   });
 
   test('the unit toggle converts the airflow and keeps the load', async () => {
     await renderApp({ url: '/tools/load' });
-    await fill({ Airflow: '1699' });
+    await fillFields({ Airflow: '1699' });
     const expected = readFigure('Total cooling');
-    await press('CFM');
+    await pressControls('CFM');
     expect(getField('Airflow')).toHaveDisplayValue('1000');
     expect(readFigure('Total cooling')).toBe(expected);
   });
@@ -126,7 +126,7 @@ describe('Mix', () => {
 
   test('the mixed humidity ratio is the weighted mean', async () => {
     await renderApp({ url: '/tools/mix' });
-    await fill({
+    await fillFields({
       'Outdoor air, Dry bulb': '35',
       'Outdoor air, Relative humidity': '40',
       'Outdoor air by mass': '30',
@@ -141,14 +141,14 @@ describe('Mix', () => {
   test('the slider sets the percentage field', async () => {
     await renderApp({ url: '/tools/mix' });
     fireEvent(screen.getByTestId('outdoor-share-slider'), 'valueChange', 57);
-    await settle();
+    await flushUpdates();
     expect(getField('Outdoor air by mass')).toHaveDisplayValue('57');
   });
 
   test('two airflows are converted to dry-air mass', async () => {
     await renderApp({ url: '/tools/mix' });
-    await press('Two airflows');
-    await fill({ 'Outdoor airflow': '1000', 'Return airflow': '1000' });
+    await pressControls('Two airflows');
+    await fillFields({ 'Outdoor airflow': '1000', 'Return airflow': '1000' });
     expectWithinPercent(
       readFigure('Outdoor air by mass'),
       (100 * returnAir.v) / (outdoorAir.v + returnAir.v),
@@ -158,14 +158,14 @@ describe('Mix', () => {
 
   test('an error in a hidden field does not block the result', async () => {
     await renderApp({ url: '/tools/mix' });
-    await fill({ 'Outdoor air by mass': '300' });
-    await press('Two airflows');
+    await fillFields({ 'Outdoor air by mass': '300' });
+    await pressControls('Two airflows');
     expect(getControl('Save mixed state')).toBeEnabled();
   });
 
   test('fog is a result with its condensed water', async () => {
     await renderApp({ url: '/tools/mix' });
-    await fill({
+    await fillFields({
       'Outdoor air, Relative humidity': '90',
       'Outdoor air, Dry bulb': '-20',
       'Return air, Relative humidity': '60',
@@ -177,9 +177,9 @@ describe('Mix', () => {
 
   test('Save mixed state stores a state and a result', async () => {
     await renderApp({ url: '/tools/mix' });
-    await press('Save mixed state', 'Save');
+    await pressControls('Save mixed state', 'Save');
     expectFigures('1, Mix 1');
-    await press('Results');
+    await pressControls('Results');
     expectFigures(/^Mix 1, Mixed air 27\.3/);
   });
 });
@@ -187,7 +187,7 @@ describe('Mix', () => {
 describe('outdoor-air fraction', () => {
   test('95, 75 and 79 °F give 20 ± 3 % and the outdoor airflow', async () => {
     await renderApp({ url: '/tools/outdoor-air', locale: 'en-US' });
-    await fill({
+    await fillFields({
       'Outdoor air': '95',
       'Return air': '75',
       'Mixed air': '79',
@@ -198,14 +198,14 @@ describe('outdoor-air fraction', () => {
 
   test('CO₂ readings work as the tracer', async () => {
     await renderApp({ url: '/tools/outdoor-air' });
-    await press('CO₂');
-    await fill({ 'Outdoor air': '400', 'Return air': '1,200', 'Mixed air': '1000' });
+    await pressControls('CO₂');
+    await fillFields({ 'Outdoor air': '400', 'Return air': '1,200', 'Mixed air': '1000' });
     expect(readFigure('Outdoor-air fraction')).toBe(25);
   });
 
   test('a mixed reading outside the other two says so', async () => {
     await renderApp({ url: '/tools/outdoor-air' });
-    await fill({ 'Mixed air': '20' });
+    await fillFields({ 'Mixed air': '20' });
     expect(screen.getByText(/must lie between the other two/)).toBeOnTheScreen();
   });
 });
@@ -216,37 +216,42 @@ describe('results in Saved', () => {
 
   test('a result reopens in its tool and can be updated', async () => {
     await renderResults();
-    await press(/^Cooling coil CC-1, /);
-    await fill({ Airflow: '10000' });
-    await press('Update');
+    await pressControls(/^Cooling coil CC-1, /);
+    await fillFields({ Airflow: '10000' });
+    await pressControls('Update');
     expectFigures(/^Cooling coil CC-1, Total cooling 64\.6/);
   });
 
   test('a tool opened from the list does not offer to update an earlier result', async () => {
     await renderResults();
-    await press(/^Cooling coil CC-1, /, 'Back', 'Coil');
+    await pressControls(/^Cooling coil CC-1, /, 'Back', 'Coil');
     expect(screen.queryByText('Update')).toBeNull();
+  });
+
+  test('a result whose state has no solution shows as unavailable', async () => {
+    await renderApp({ url: '/saved?section=results', sample: createWinterSample() });
+    expectFigures('Earlier load, Unavailable: one of its states has no solution');
   });
 
   test('a result can be renamed', async () => {
     await renderResults();
-    await press('Actions: Mixing box', 'Edit label and note');
-    await fill({ Label: 'Economizer' });
-    await press('Save');
+    await pressControls('Actions: Mixing box', 'Edit label and note');
+    await fillFields({ Label: 'Economizer' });
+    await pressControls('Save');
     expectFigures(/^Economizer, /);
   });
 
   test('a result can be deleted', async () => {
     await renderResults();
-    await press('Actions: Mixing box', 'Delete', 'Delete');
+    await pressControls('Actions: Mixing box', 'Delete', 'Delete');
     expect(screen.queryByText('Mixing box')).toBeNull();
   });
 
   test('deleting a state names its dependents and deletes them too', async () => {
     await renderResults();
-    await press('States', 'Actions: Coil leaving', 'Delete');
+    await pressControls('States', 'Actions: Coil leaving', 'Delete');
     expect(screen.getByText(/• Cooling coil CC-1/)).toBeOnTheScreen();
-    await press('Delete');
+    await pressControls('Delete');
     await openTab('Chart');
     expect(listChartTexts()).not.toContain('SHR 0.71');
   });

@@ -68,7 +68,7 @@ export function AirHandlerScreen(): ReactElement {
     <ToolScreen
       tool={tool}
       chart={!isEmpty && <MiniChart content={createChainChart(runs)} height={240} />}
-      placeholder={isEmpty && <TemplateList onPick={(name) => updateDraft(createTemplate(name))} />}
+      emptyState={isEmpty && <TemplateList onPick={(name) => updateDraft(createTemplate(name))} />}
     >
       <StateSourceCard
         label={translate('air.starting')}

@@ -2,11 +2,13 @@ import { useCallback, useMemo, type ReactElement } from 'react';
 import { useAppState, useAppStore, useFormatter } from '../../hooks/useAppStore';
 import { listProperties } from '../../lib/i18n/airText';
 import type { ParamKey } from '../../lib/psychrometrics/types';
-import { evaluateStateDraft, promoteToInput } from '../../lib/units/stateDraft';
+import { evaluateStateDraft } from '../../lib/units/stateDraft';
+import { promoteToInput } from '../../lib/units/stateEditing';
 import { selectCalculatorAir, selectContext, selectDraft } from '../../store/selectors';
 import { MiniChart } from '../chart/MiniChart';
 import { StateFields } from '../fields/StateFields';
-import { Screen, ScrollBody } from '../shell/Screen';
+import { Screen } from '../shell/Screen';
+import { ScrollBody } from '../shell/ScrollBody';
 import { CalculatorFooter, DetailLinks } from './CalculatorActions';
 import { PropertyGrid } from './PropertyGrid';
 

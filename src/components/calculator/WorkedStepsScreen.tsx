@@ -18,7 +18,8 @@ import { Message } from '../controls/Message';
 import { NumberBadge } from '../controls/NumberBadge';
 import { StatusBadge } from '../controls/StatusBadge';
 import { Text, textStyles } from '../controls/Text';
-import { Screen, ScrollBody } from '../shell/Screen';
+import { Screen } from '../shell/Screen';
+import { ScrollBody } from '../shell/ScrollBody';
 
 function EquationLine({ formula, substitution, result }: WorkedLine): ReactElement {
   return (

@@ -7,7 +7,8 @@ import { selectEnvironment } from '../../store/selectors';
 import { MiniChart } from '../chart/MiniChart';
 import { Button } from '../controls/Button';
 import { Message } from '../controls/Message';
-import { Screen, ScrollBody } from '../shell/Screen';
+import { Screen } from '../shell/Screen';
+import { ScrollBody } from '../shell/ScrollBody';
 import { CompareTable } from './CompareTable';
 
 export function CompareScreen(): ReactElement {

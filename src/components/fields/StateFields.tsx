@@ -10,12 +10,11 @@ import { INPUT_RANGES } from '../../lib/psychrometrics/validation';
 import { PARAM_QUANTITIES } from '../../lib/units/conversion';
 import {
   INPUT_INDEXES,
-  changeInputKey,
-  replaceAt,
   type InputIndex,
   type StateDraft,
   type StateFeedback,
 } from '../../lib/units/stateDraft';
+import { changeInputKey, replaceAt } from '../../lib/units/stateEditing';
 import { selectContext } from '../../store/selectors';
 import { Message } from '../controls/Message';
 import { MenuSheet } from '../overlays/MenuSheet';

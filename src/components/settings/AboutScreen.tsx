@@ -8,7 +8,8 @@ import { selectContext } from '../../store/selectors';
 import { ChartEmblem } from '../chart/ChartEmblem';
 import { RowCard, SectionTitle } from '../controls/Card';
 import { Text } from '../controls/Text';
-import { Screen, ScrollBody } from '../shell/Screen';
+import { Screen } from '../shell/Screen';
+import { ScrollBody } from '../shell/ScrollBody';
 
 function Paragraph({ title, text }: { title: string; text: string }): ReactElement {
   return (

@@ -9,7 +9,8 @@ import { RowCard, SectionTitle } from '../controls/Card';
 import { ListRow } from '../controls/ListRow';
 import { MenuSheet } from '../overlays/MenuSheet';
 import { ProjectFileRows } from '../projects/ProjectFileRows';
-import { Screen, ScrollBody } from '../shell/Screen';
+import { Screen } from '../shell/Screen';
+import { ScrollBody } from '../shell/ScrollBody';
 import { ActiveSiteFields } from './ActiveSiteFields';
 import { UnitSettingsCard } from './UnitSettingsCard';
 

@@ -10,7 +10,7 @@ import { createAppStore } from '../../store/createAppStore';
 export function registerApp(services: Services): void {
   void preventAutoHideAsync();
   const store = createAppStore(services);
-  void store.actions.hydrate().then(store.actions.checkEntitlement);
+  void store.actions.hydrateStore().then(store.actions.checkEntitlement);
   const routes = require.context('../../../app', true, /\.tsx$/);
 
   function App(): ReactElement {

@@ -5,7 +5,8 @@ import type { ToolKind } from '../../lib/storage/toolSchemas';
 import { RowCard, SectionTitle } from '../controls/Card';
 import { IconTile } from '../controls/IconTile';
 import { ListRow } from '../controls/ListRow';
-import { Screen, ScrollBody } from '../shell/Screen';
+import { Screen } from '../shell/Screen';
+import { ScrollBody } from '../shell/ScrollBody';
 import { TOOLS } from './toolCatalog';
 
 function ToolGroup({ title, kinds }: { title: string; kinds: ToolKind[] }): ReactElement {

@@ -5,7 +5,8 @@ import type { ToolEvaluation } from '../../hooks/useTool';
 
 import { formatHeadline } from '../../lib/results/summary';
 import { selectResults } from '../../store/selectors';
-import { Screen, ScrollBody } from '../shell/Screen';
+import { Screen } from '../shell/Screen';
+import { ScrollBody } from '../shell/ScrollBody';
 import { ResultCard } from './ResultCard';
 import { ToolFooter } from './ToolFooter';
 
@@ -14,7 +15,7 @@ type Props = {
   header?: ReactNode;
   chart?: ReactNode;
   /** Takes the result's position while the tool has nothing to calculate. */
-  placeholder?: ReactNode;
+  emptyState?: ReactNode;
   children: ReactNode;
 };
 
@@ -23,7 +24,7 @@ export function ToolScreen({
   tool: { kind, summary, shownSummary, environment },
   header,
   chart,
-  placeholder,
+  emptyState,
   children,
 }: Props): ReactElement {
   const { formatter } = environment;
@@ -42,14 +43,14 @@ export function ToolScreen({
       footer={
         <ToolFooter
           kind={kind}
-          isValid={summary !== null && !placeholder}
+          isValid={summary !== null && !emptyState}
           openedResultId={openedResult?.id}
         />
       }
     >
       <ScrollBody secondColumn={children}>
         {header}
-        {placeholder || <ResultCard summary={shownSummary} />}
+        {emptyState || <ResultCard summary={shownSummary} />}
         {chart}
       </ScrollBody>
     </Screen>

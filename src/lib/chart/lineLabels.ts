@@ -8,7 +8,7 @@ export const NEAR_END = [0.9, 0.82, 0.74, 0.62, 0.5, 0.38, 0.25, 0.12];
 export const NEAR_START = NEAR_END.map((fraction) => 1 - fraction);
 
 /** Writes `text` along `pixels`, in a gap in the line, at the first of `fractions` that is free. */
-export function labelAlongLine(
+export function drawLabelAlongLine(
   { labels, colors }: Scene,
   pixels: Pixel[],
   text: string,
@@ -52,7 +52,7 @@ export function labelAlongLine(
 }
 
 /** Writes `text` just beyond the first point of `pixels`, in line with it; empty if that is taken. */
-export function labelBeforeLine(
+export function drawLabelBeforeLine(
   { labels }: Scene,
   [start, next]: Pixel[],
   text: string,

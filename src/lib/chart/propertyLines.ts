@@ -11,7 +11,7 @@ import {
   type IsolineKey,
   type VisibleRegion,
 } from './curves';
-import { NEAR_END, NEAR_START, labelAlongLine, labelBeforeLine } from './lineLabels';
+import { NEAR_END, NEAR_START, drawLabelAlongLine, drawLabelBeforeLine } from './lineLabels';
 import { createLinePath } from './paths';
 import { isInsidePlot, projectPoint } from './projection';
 import type { Scene } from './scene';
@@ -88,7 +88,7 @@ export function drawHumidityCurves(scene: Scene, hasLabels: boolean): DrawnLines
       strokeOpacity: hasLabels ? 0.75 : 0.4,
     },
     labels: (hasLabels ? curves : []).flatMap(({ text, pixels }) =>
-      labelAlongLine(
+      drawLabelAlongLine(
         scene,
         pixels.filter((pixel) => isInsidePlot(pixel, projection)),
         text,
@@ -119,10 +119,10 @@ export function drawIsolines(scene: Scene, family: LineFamily): DrawnLines {
     },
     labels: isolines.flatMap(({ text, pixels }) => {
       // As on a printed chart, enthalpy is read outside the saturation curve where there is room.
-      const outerLabel = key === 'h' ? labelBeforeLine(scene, pixels, text, color) : [];
+      const outerLabel = key === 'h' ? drawLabelBeforeLine(scene, pixels, text, color) : [];
       return outerLabel.length > 0
         ? outerLabel
-        : labelAlongLine(scene, pixels, text, color, key === 'v' ? NEAR_END : NEAR_START);
+        : drawLabelAlongLine(scene, pixels, text, color, key === 'v' ? NEAR_END : NEAR_START);
     }),
   };
 }

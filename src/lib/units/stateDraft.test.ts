@@ -1,25 +1,7 @@
-import { SEA_LEVEL, createAir } from '../../../tests/fixtures/air';
+import { SEA_LEVEL } from '../../../tests/fixtures/air';
 import { createTestFormatter } from '../../../tests/fixtures/environment';
 import { UNIT_PRESETS } from '../../constants/units';
-import { changeInputKey, evaluateStateDraft, promoteToInput } from './stateDraft';
-
-const air = createAir({ tdb: 25, rh: 0.5 });
-const createDraft = (first, second) => ({
-  inputPair: [first, second],
-  inputValues: [air[first], air[second]],
-});
-
-test('choosing the other input’s property swaps the inputs', () => {
-  expect(changeInputKey(createDraft('tdb', 'rh'), 0, 'rh', air)).toEqual(createDraft('rh', 'tdb'));
-});
-
-test('choosing a property that conflicts with the other input replaces that with dry bulb', () => {
-  expect(changeInputKey(createDraft('rh', 'tdp'), 0, 'w', air)).toEqual(createDraft('w', 'tdb'));
-});
-
-test('a promoted result keeps dry bulb as the other input', () => {
-  expect(promoteToInput(createDraft('rh', 'tdb'), 'h', air)).toEqual(createDraft('h', 'tdb'));
-});
+import { evaluateStateDraft } from './stateDraft';
 
 test('an error names its limit in the user’s unit', () => {
   const draft = { inputPair: ['tdb', 'rh'], inputValues: [95, ''] };

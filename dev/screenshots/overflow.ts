@@ -13,7 +13,13 @@ export function findOverflowingText(): string[] {
     if (!(textNode instanceof Text) || !element.parentElement || box.width === 0 || isSkipped)
       continue;
 
-    const isCutOff = element.scrollWidth > element.clientWidth + 1;
+    // An ellipsis appears at a fraction of a pixel, which scrollWidth rounds away.
+    const contents = document.createRange();
+    contents.selectNodeContents(element);
+    const hasEllipsis =
+      getComputedStyle(element).textOverflow === 'ellipsis' &&
+      contents.getBoundingClientRect().width > box.width + 0.05;
+    const isCutOff = hasEllipsis || element.scrollWidth > element.clientWidth + 1;
     const leavesParent = box.right > element.parentElement.getBoundingClientRect().right + 1;
     const leavesWindow =
       box.right > window.innerWidth + 1 &&

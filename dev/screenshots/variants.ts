@@ -25,6 +25,7 @@ const MAIN_SCENES: SceneName[] = [
 ];
 const LONG_TEXT_SCENES: SceneName[] = [
   'calculator-freezing',
+  'chart-freezing',
   'worked-steps',
   'load',
   'outdoor-air',

@@ -16,6 +16,7 @@ type Props = { air: AirProperties | null; onMove: (point: ChartPoint) => void };
 const KEYS = ['tdb', 'rh', 'w', 'h'] as const;
 /** Fixed shares of the width, so that the numbers do not shift during a drag. */
 const COLUMN_WEIGHTS = { tdb: 1, rh: 1, w: 1.2, h: 1.25 };
+const FREEZING_COLUMN_WEIGHTS = { tdb: 1.1, rh: 1.85, w: 1, h: 1.1 };
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -58,7 +59,7 @@ export function ChartReadout({ air, onMove }: Props): ReactElement {
                 getResolution(units[quantity]);
               if (air) onMove({ tdb: air.tdb, w: air.w, [key]: air[key] + step });
             }}
-            style={{ flex: key === 'rh' && isFreezing ? 1.8 : COLUMN_WEIGHTS[key] }}
+            style={{ flex: (isFreezing ? FREEZING_COLUMN_WEIGHTS : COLUMN_WEIGHTS)[key] }}
           >
             <Text
               variant="caption"

@@ -7,7 +7,7 @@ export type EntitlementMode = (typeof ENTITLEMENT_MODES)[number];
 export function createFakeEntitlement(
   initialMode: EntitlementMode,
 ): Entitlement & { mode: EntitlementMode } {
-  async function connect(): Promise<void> {
+  async function connectToStore(): Promise<void> {
     if (entitlement.mode === 'unreachable')
       throw new Error('Fake app store: mode is "unreachable".');
     if (entitlement.mode === 'slow') await new Promise(() => undefined);
@@ -16,11 +16,11 @@ export function createFakeEntitlement(
   const entitlement: Entitlement & { mode: EntitlementMode } = {
     mode: initialMode,
     async isUnlocked() {
-      await connect();
+      await connectToStore();
       return entitlement.mode === 'unlocked';
     },
     async purchase() {
-      await connect();
+      await connectToStore();
       if (entitlement.mode === 'refused')
         return { isUnlocked: false, reason: 'The payment was declined.' };
       entitlement.mode = 'unlocked';

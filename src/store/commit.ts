@@ -41,7 +41,7 @@ export function createCommit(
     }
 
     setState({ collections: nextCollections });
-    for (const { name, value } of writes) writeQueue.enqueue(getStorageKey(name), value);
+    for (const { name, value } of writes) writeQueue.enqueueWrite(getStorageKey(name), value);
     return true;
   };
 }

@@ -31,7 +31,7 @@ export function createAppStore(services: Services): AppStore {
     ...store,
     services,
     commitChanges: createCommit(store, writeQueue),
-    flushWrites: writeQueue.flush,
+    flushWrites: writeQueue.flushWrites,
   };
   return {
     ...store,
@@ -43,7 +43,7 @@ export function createAppStore(services: Services): AppStore {
       ...createProjectActions(context),
       ...createExportActions(context),
       ...createPurchaseActions(context),
-      flushWrites: writeQueue.flush,
+      flushWrites: writeQueue.flushWrites,
     },
   };
 }

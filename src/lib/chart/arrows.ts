@@ -68,7 +68,7 @@ function drawLabel(
       y: anchor.y + normal.y * rowDistance * row,
     };
     const box = createCenteredBox(center, width, PILL_HEIGHT);
-    if (isInsidePlot(anchor, projection) && labels.tryReserve(box)) {
+    if (isInsidePlot(anchor, projection) && labels.tryReserveBox(box)) {
       return [
         { type: 'path', d: createPillPath(box), fill: color },
         { ...createCenteredText(text, center, colors.onPrimary, LABEL_FONT_SIZE), isBold: true },

@@ -68,7 +68,7 @@ export function drawAxes(
       ? { x: plot.x + x, y: plot.y + plot.height + 13 }
       : { x: plot.x + sideX, y: plot.y + y };
     const box = createCenteredBox(center, isAcross ? width + 4 : width, LABEL_HEIGHT - 2);
-    return labels.tryReserve(box) ? [createCenteredText(text, center, fill, fontSize)] : [];
+    return labels.tryReserveBox(box) ? [createCenteredText(text, center, fill, fontSize)] : [];
   }
 
   const temperatureTitle = `${translate('property.tdb')}, ${units.temperature.symbol}`;

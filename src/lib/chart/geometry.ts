@@ -69,10 +69,10 @@ export function buildChartGeometry(spec: ChartSpec): ChartGeometry {
     colors: spec.colors,
     formatter: spec.formatter,
   };
-  if (spec.coveredBox) scene.labels.reserve(spec.coveredBox);
+  if (spec.coveredBox) scene.labels.reserveBox(spec.coveredBox);
   const currentPixel = spec.currentPoint && projectPoint(spec.currentPoint, projection);
   if (currentPixel)
-    scene.labels.tryReserve(
+    scene.labels.tryReserveBox(
       createCenteredBox(currentPixel, CURRENT_POINT_SIZE, CURRENT_POINT_SIZE),
     );
   const families = LINE_FAMILIES.filter(({ layer }) => spec.layers.includes(layer));

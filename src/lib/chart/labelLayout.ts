@@ -3,8 +3,8 @@ import type { Box, Pixel, TextShape } from './types';
 /** Hands out non-overlapping boxes, first come first served. */
 export type LabelLayout = {
   /** Reserves `box` if it lies inside the bounds and is free. */
-  tryReserve: (box: Box) => boolean;
-  reserve: (box: Box) => void;
+  tryReserveBox: (box: Box) => boolean;
+  reserveBox: (box: Box) => void;
   isFree: (box: Box) => boolean;
   boxes: Box[];
 };
@@ -42,23 +42,23 @@ export function createLabelLayout(bounds: Box): LabelLayout {
     );
   }
 
-  function reserve(box: Box): void {
+  function reserveBox(box: Box): void {
     boxes.push(box);
     for (const key of listCellKeys(box)) cells.set(key, [...(cells.get(key) ?? []), box]);
   }
 
-  function tryReserve(box: Box): boolean {
+  function tryReserveBox(box: Box): boolean {
     const isInside =
       box.x >= bounds.x &&
       box.y >= bounds.y &&
       box.x + box.width <= bounds.x + bounds.width &&
       box.y + box.height <= bounds.y + bounds.height;
     if (!isInside || !isFree(box)) return false;
-    reserve(box);
+    reserveBox(box);
     return true;
   }
 
-  return { tryReserve, reserve, isFree, boxes };
+  return { tryReserveBox, reserveBox, isFree, boxes };
 }
 
 function estimateCharacterWidth(character: string): number {

@@ -27,7 +27,7 @@ export function drawLegend(
     projection.isMollier
       ? { x: projection.width - width - offset, y: projection.height - height - 4, width, height }
       : { x: offset, y: 4, width, height },
-  ).find(labels.tryReserve);
+  ).find(labels.tryReserveBox);
   if (!box) return [];
 
   return rows.flatMap(({ family, text }, index): Shape[] => {

@@ -28,7 +28,7 @@ export function drawLabelAlongLine(
     const sine = Math.sin(angle);
     const width = length * cosine + LABEL_HEIGHT * Math.abs(sine);
     const height = length * Math.abs(sine) + LABEL_HEIGHT * cosine;
-    if (!labels.tryReserve(createCenteredBox(center, width, height))) continue;
+    if (!labels.tryReserveBox(createCenteredBox(center, width, height))) continue;
 
     const gap = [-length / 2, length / 2].map((offset) => ({
       x: center.x + offset * cosine,
@@ -64,7 +64,7 @@ export function drawLabelBeforeLine(
   const length = getDistance(start, next);
   const steepness = Math.abs(next.y - start.y) / length;
   const center = interpolatePixel(start, next, -(6 + (width / 2) * (1 + steepness)) / length);
-  return labels.tryReserve(createCenteredBox(center, width, LABEL_HEIGHT))
+  return labels.tryReserveBox(createCenteredBox(center, width, LABEL_HEIGHT))
     ? [createCenteredText(text, center, color, LABEL_FONT_SIZE)]
     : [];
 }

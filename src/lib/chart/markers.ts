@@ -45,7 +45,7 @@ function findDisplacedBadge({ labels }: Scene, text: string, pixel: Pixel): Box 
   const badge = createBadge(text, pixel);
   for (const { x, y } of DISPLACEMENTS) {
     const candidate = { ...badge, x: badge.x + x, y: badge.y + y };
-    if (labels.tryReserve(candidate)) return candidate;
+    if (labels.tryReserveBox(candidate)) return candidate;
   }
   return null;
 }
@@ -61,7 +61,7 @@ export function placeMarkers(scene: Scene, markers: ChartMarker[]): PlacedMarker
   for (const marker of placedMarkers) {
     if (badgeCount === MAX_BADGE_COUNT) return placedMarkers;
     const badge = marker.text === undefined ? null : createBadge(marker.text, marker.pixel);
-    if (badge && labels.tryReserve(badge)) {
+    if (badge && labels.tryReserveBox(badge)) {
       marker.badge = badge;
       badgeCount++;
     }

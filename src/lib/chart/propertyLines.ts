@@ -1,7 +1,7 @@
 import type { Range } from '../../constants/limits';
 import type { Colors } from '../../constants/theme';
 import { getEnthalpy, getSpecificVolume } from '../psychrometrics/equations';
-import { createStateInput, solveAirState } from '../psychrometrics/solveAirState';
+import { createHumidityRatioInput, solveAirState } from '../psychrometrics/solveAirState';
 import { PARAM_QUANTITIES } from '../units/conversion';
 import {
   findVisibleDryBulb,
@@ -67,7 +67,7 @@ function getVisibleValueRange(key: IsolineKey, region: VisibleRegion): Range {
 }
 
 function solveVisibleWetBulb(tdb: number, w: number, region: VisibleRegion): number {
-  const result = solveAirState(createStateInput('tdb', tdb, 'w', w), region.context);
+  const result = solveAirState(createHumidityRatioInput({ tdb, w }), region.context);
   return result.ok ? result.properties.twb : tdb;
 }
 

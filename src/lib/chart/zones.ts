@@ -28,7 +28,7 @@ function drawLabel(
       if (!from || !to) return [];
       const center = interpolatePixel(from, to, crossFraction);
       const box = createCenteredBox(center, width, PILL_HEIGHT);
-      if (!labels.tryReserve(box)) continue;
+      if (!labels.tryReserveBox(box)) continue;
       return [
         {
           type: 'path',

@@ -6,7 +6,11 @@ import {
 } from '../psychrometrics/equations';
 import { METHODS } from '../psychrometrics/methods';
 import { findRoot } from '../psychrometrics/rootFinder';
-import { createStateInput, solveAirState } from '../psychrometrics/solveAirState';
+import {
+  createHumidityRatioInput,
+  createStateInput,
+  solveAirState,
+} from '../psychrometrics/solveAirState';
 import type { AirProperties, CalculationContext, SolveError } from '../psychrometrics/types';
 import { getSaturationHumidityRatio } from '../psychrometrics/vaporPressure';
 import { getMassFlow } from './load';
@@ -43,7 +47,7 @@ export function solveEquilibrium(
   const isFog = w > getSaturationHumidityRatio(vaporOnlyTdb, context) + FOG_THRESHOLD;
   const input = isFog
     ? createStateInput('tdb', findFogTemperature(h, w, context) ?? vaporOnlyTdb, 'rh', 1)
-    : createStateInput('tdb', vaporOnlyTdb, 'w', w);
+    : createHumidityRatioInput({ tdb: vaporOnlyTdb, w });
   const result = solveAirState(input, context);
   if (!result.ok) return result;
   return { ok: true, air: result.properties, condensedRatio: isFog ? w - result.properties.w : 0 };

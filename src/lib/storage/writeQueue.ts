@@ -3,9 +3,9 @@ import type { KeyValueStorage } from '../services';
 type Write = { key: string; value: string };
 
 export type WriteQueue = {
-  enqueue: (key: string, value: string) => void;
+  enqueueWrite: (key: string, value: string) => void;
   /** Runs the pending writes, a failed one included. Resolves to false if one fails. */
-  flush: () => Promise<boolean>;
+  flushWrites: () => Promise<boolean>;
 };
 
 /** Writes one value at a time, in order. A failed write stays at the head until the next flush. */
@@ -38,12 +38,12 @@ export function createWriteQueue(
     return isSuccessful;
   }
 
-  function flush(): Promise<boolean> {
+  function flushWrites(): Promise<boolean> {
     activeFlush ??= drainQueue();
     return activeFlush;
   }
 
-  function enqueue(key: string, value: string): void {
+  function enqueueWrite(key: string, value: string): void {
     // Replacing only the last write keeps the order between keys. After a failure every older value
     // of the key is dropped, so that on a full disk a delete is not stuck behind a larger value.
     const lastIndex = pendingWrites.length - 1;
@@ -51,8 +51,8 @@ export function createWriteQueue(
       (write, index) => write.key !== key || !(hasFailed || index === lastIndex),
     );
     pendingWrites.push({ key, value });
-    void flush();
+    void flushWrites();
   }
 
-  return { enqueue, flush };
+  return { enqueueWrite, flushWrites };
 }
